@@ -1,0 +1,14 @@
+/** Caches the result of `calculate` for as long as its immutable argument is alive. */
+export function memoizeByReference<Input extends object, Result>(
+  calculate: (input: Input) => Result,
+): (input: Input) => Result {
+  const results = new WeakMap<Input, Result>();
+  return input => {
+    let result = results.get(input);
+    if (result === undefined) {
+      result = calculate(input);
+      results.set(input, result);
+    }
+    return result;
+  };
+}
