@@ -1,0 +1,3 @@
+import type { ArchiveServices } from '../domain/services/archiver';
+
+export const archiveServices: ArchiveServices = {};

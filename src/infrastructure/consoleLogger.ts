@@ -1,0 +1,5 @@
+import type { Logger } from '../domain/services/device';
+
+export const consoleLogger: Logger = {
+  logError: error => console.warn(error),
+};

@@ -1,0 +1,5 @@
+import type { DocumentServices } from '../../domain/services/documents';
+
+export function createDocumentServices(): DocumentServices {
+  return {};
+}

@@ -1,0 +1,3 @@
+import type { ImageServices } from '../../domain/services/images';
+
+export const imageServices: ImageServices = {};

@@ -1,0 +1,3 @@
+export function useShareCalendarFile(): (appointmentId: string) => void {
+  return () => {};
+}

@@ -1,0 +1,56 @@
+export const commonMessages = {
+  appName: 'Stipple',
+  back: 'Back',
+  close: 'Close',
+  cancel: 'Cancel',
+  save: 'Save',
+  saved: 'Saved',
+  done: 'Done',
+  edit: 'Edit',
+  delete: 'Delete',
+  retry: 'Retry',
+  dismiss: 'Dismiss',
+  loading: 'Loading',
+  moreActions: 'More actions',
+  openSettings: 'Open settings',
+  saveFailed:
+    'Couldn’t save. Your edits are still here. Check that your phone has free space, then try again.',
+  actionFailed:
+    'That didn’t work, and nothing was changed. Check that your phone has free space, then try again.',
+  discard: {
+    title: 'Discard changes?',
+    message: 'What you entered here hasn’t been saved.',
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep editing',
+  },
+  search: {
+    open: 'Search',
+    close: 'Close search',
+    clearField: 'Clear text',
+    clear: 'Clear search',
+    noResults: 'No results',
+    formatNoResults: (query: string): string => `Nothing matches “${query}”.`,
+  },
+  calendar: {
+    previousMonth: 'Previous month',
+    nextMonth: 'Next month',
+    previousYear: 'Previous year',
+    nextYear: 'Next year',
+    today: 'today',
+    noDate: 'Choose a date',
+    clearDate: 'Remove date',
+  },
+  tabs: {
+    Appointments: 'Appointments',
+    Clients: 'Clients',
+    Ideas: 'Ideas',
+    Aftercare: 'Aftercare',
+    Gallery: 'Gallery',
+    Settings: 'Settings',
+  },
+  /** Default texts by joi error code. */
+  validation: {
+    'any.required': 'Fill this in to continue.',
+    'string.max': 'Use at most {#limit} characters; this has {#value.length}.',
+  },
+};
