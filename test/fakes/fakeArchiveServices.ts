@@ -1,0 +1,3 @@
+export function createFakeArchiveServices(_fileStore) {
+  return {};
+}

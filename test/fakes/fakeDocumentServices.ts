@@ -1,0 +1,3 @@
+export function createFakeDocumentServices(_fileStore) {
+  return {};
+}

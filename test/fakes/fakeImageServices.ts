@@ -1,0 +1,3 @@
+export function createFakeImageServices(_fileStore) {
+  return {};
+}
