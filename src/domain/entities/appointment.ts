@@ -57,6 +57,8 @@ export interface Appointment extends Payment {
   importedFrom?: string;
   /** `revisionNumber` of the last imported file; local edits do not change it. */
   importedRevisionNumber?: number;
+  /** `notes` of the last imported file; a difference from `notes` is a local edit. */
+  importedNotes?: string;
   /** The artist's instructions from the imported appointment file. */
   aftercareInstructions?: string;
   updatedAt: Instant;
