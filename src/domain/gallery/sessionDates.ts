@@ -1,0 +1,40 @@
+import { compareTimes, getDayIndex, getLocalDate } from '../common/dates';
+import { createGroupLookup } from '../common/records';
+import type { Appointment } from '../entities/appointment';
+import type { TattooPiece } from '../entities/gallery';
+import type { CalendarDate } from '../entities/time';
+
+/** Returns the appointments of any status that link to a piece. */
+export const getPieceAppointments = createGroupLookup<Appointment>(
+  appointment => appointment.pieceId,
+);
+
+/** Returns `piece.sessionDate` and the dates of its done appointments, earliest first, without repeats. */
+export function getSessionDates(
+  piece: TattooPiece,
+  appointments: readonly Appointment[],
+): CalendarDate[] {
+  const dates = new Set(
+    getPieceAppointments(appointments, piece.id)
+      .filter(appointment => appointment.status === 'done')
+      .map(appointment => getLocalDate(appointment.startAt)),
+  );
+  if (piece.sessionDate !== undefined) {
+    dates.add(piece.sessionDate);
+  }
+  return [...dates].sort(compareTimes);
+}
+
+/**
+ * Returns the calendar days from the latest of the sorted `sessionDates` on or before `date`.
+ * It is negative before the first session, and undefined without any session.
+ */
+export function getHealingDayIndex(
+  sessionDates: readonly CalendarDate[],
+  date: CalendarDate,
+): number | undefined {
+  const startDate =
+    sessionDates.filter(sessionDate => sessionDate <= date).at(-1) ??
+    sessionDates[0];
+  return startDate === undefined ? undefined : getDayIndex(startDate, date);
+}

@@ -1,0 +1,78 @@
+import type { ImportProblem } from '../../data/files/importImages';
+import { commonMessages } from './commonMessages';
+import { formatCount } from './textFormats';
+
+interface PartialImport {
+  addedCount: number;
+  pickedCount: number;
+  problems: Set<ImportProblem>;
+  maxCount?: number;
+}
+
+function formatPartialImport({
+  addedCount,
+  pickedCount,
+  problems,
+  maxCount,
+}: PartialImport): string {
+  const causes: Record<ImportProblem, string> = {
+    unreadable:
+      pickedCount - addedCount === 1
+        ? 'One file couldn’t be read.'
+        : 'Some files couldn’t be read.',
+    diskFull: 'Your phone is out of storage. Free some space, then try again.',
+    limitReached: `The limit is ${maxCount}.`,
+  };
+  const outcome =
+    addedCount === 0
+      ? 'Nothing was added.'
+      : `Added ${addedCount} of ${pickedCount} images.`;
+  return [outcome, ...Array.from(problems, problem => causes[problem])].join(
+    ' ',
+  );
+}
+
+export const imageMessages = {
+  sources: { camera: 'Take a photo', library: 'Choose from library' },
+  refusals: {
+    camera: {
+      denied: 'Camera access is off',
+      unavailable: 'The camera isn’t available',
+      alternative: 'You can still choose a picture from your library.',
+    },
+    library: {
+      denied: 'Photo access is off',
+      unavailable: 'Your library isn’t available',
+      alternative: 'You can still take a photo with the camera.',
+    },
+  },
+  privacyHint: 'Stipple keeps a copy on this phone, without its location.',
+  waitingForPicker: 'Waiting for your images',
+  progress: 'Adding images',
+  formatProgress: (number: number, totalCount: number): string =>
+    `Adding image ${number} of ${totalCount}`,
+  formatPartialImport,
+  formatLimitReached: (maxCount: number): string =>
+    `The limit is ${maxCount} images. Remove one to add another.`,
+  pickFailed: 'Couldn’t get the images. Try again, or choose others.',
+  saveFailure: {
+    title: 'Couldn’t save',
+    message:
+      'Check that your phone has free space, then try again. Until then, what you added is kept here.',
+    confirmLabel: commonMessages.retry,
+    cancelLabel: commonMessages.discard.confirmLabel,
+  },
+  missing: 'Image missing',
+  share: 'Share',
+  shareFailed:
+    'Couldn’t share. Check that your phone has free space, then try again.',
+  formatMissingFromShare: (missingCount: number): string =>
+    `${formatCount(
+      missingCount,
+      'image is',
+      'images are',
+    )} missing from this phone and can’t be shared.`,
+  formatPosition: (index: number, totalCount: number): string =>
+    `${index + 1} of ${totalCount}`,
+  viewer: { previous: 'Previous image', next: 'Next image' },
+};

@@ -1,0 +1,25 @@
+import {
+  deleteUnreferencedFiles,
+  getImageFileNames,
+} from '../../data/files/imageFiles';
+import type { StoredImage } from '../../domain/entities/image';
+import type { AppStore } from './appStore';
+
+interface ImageActions {
+  /** Deletes the files of those `images` that no record refers to. Never rejects: the next launch retries. */
+  deleteUnsavedImages(images: readonly StoredImage[]): Promise<void>;
+}
+
+export function createImageActions({
+  state,
+  services: { fileStore, logger },
+}: AppStore): ImageActions {
+  return {
+    deleteUnsavedImages: images =>
+      deleteUnreferencedFiles(
+        fileStore,
+        getImageFileNames(images),
+        state.getState().data,
+      ).catch(logger.logError),
+  };
+}
