@@ -1,5 +1,7 @@
 import type { DocumentServices } from '../../domain/services/documents';
+import { documentPicker } from './documentPicker';
+import { createIncomingFiles } from './incomingFiles';
 
 export function createDocumentServices(): DocumentServices {
-  return {};
+  return { documentPicker, incomingFiles: createIncomingFiles() };
 }
