@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+import { CurrencyPicker } from '../../components/payments/CurrencyPicker';
+import { paymentMessages } from '../../i18n/paymentMessages';
+import type { ScreenProps } from '../../navigation/routes';
+
+export const AppointmentCurrencyScreen = ({
+  navigation,
+  route,
+}: ScreenProps<'AppointmentCurrency'>): ReactNode => (
+  <CurrencyPicker
+    selectedCode={route.params.currencyCode}
+    hint={paymentMessages.currency.sessionHint}
+    onSelect={selectedCurrencyCode =>
+      navigation.popTo(
+        'AppointmentEditor',
+        { selectedCurrencyCode },
+        { merge: true },
+      )
+    }
+  />
+);
