@@ -1,6 +1,40 @@
+import User from 'lucide-react-native/icons/user';
 import type { ReactNode } from 'react';
+import { useClient } from '../../hooks/useClient';
+import { useClientHistory } from '../../hooks/useClientHistory';
+import { useClientPicker } from '../../hooks/useClientPicker';
 import type { FieldBinding } from '../../hooks/useEditorForm';
+import { clientMessages } from '../../i18n/clientMessages';
+import { Field } from '../common/Field';
+import { FieldMessage } from '../common/FieldMessage';
+import { PickerButton } from '../common/PickerButton';
 
-interface ClientFieldProps extends FieldBinding<string | undefined> {}
+/** A screen can contain only one, because the selection returns through the screen's route. */
+export const ClientField = ({
+  value,
+  onChange,
+  error,
+}: FieldBinding<string | undefined>): ReactNode => {
+  const client = useClient(value);
+  const history = useClientHistory(client);
+  const openPicker = useClientPicker(value, onChange);
 
-export const ClientField = (_props: ClientFieldProps): ReactNode => null;
+  return (
+    <Field label={clientMessages.client} error={error}>
+      <PickerButton
+        label={clientMessages.client}
+        icon={User}
+        value={client?.name}
+        placeholder={clientMessages.picker.title}
+        isInvalid={error !== undefined}
+        onPress={openPicker}
+      />
+      {history !== undefined && (
+        <FieldMessage
+          text={history}
+          tone={client?.noShowCount ? 'warning' : 'hint'}
+        />
+      )}
+    </Field>
+  );
+};
