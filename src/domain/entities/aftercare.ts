@@ -3,6 +3,11 @@ import type { CalendarDate, Instant, TimeOfDay } from './time';
 export const PLAN_STATES = ['active', 'finished', 'archived'] as const;
 export type PlanState = (typeof PLAN_STATES)[number];
 
+export const DEFAULT_REMINDER_TIME: TimeOfDay = '19:00';
+
+/** The `stepKey` of the log that holds a day's note. */
+export const DAY_NOTE_KEY = 'day-note';
+
 export interface AftercarePlan {
   id: string;
   pieceId: string;

@@ -1,0 +1,61 @@
+import { sortByStart } from '../appointments/appointmentQueries';
+import { getLocalDate } from '../common/dates';
+import { findById } from '../common/records';
+import { DEFAULT_REMINDER_TIME } from '../entities/aftercare';
+import type { AftercareTemplate } from '../entities/aftercareContent';
+import type { AppData } from '../entities/appData';
+import type { Appointment } from '../entities/appointment';
+import type { CalendarDate } from '../entities/time';
+import { getPieceAppointments } from '../gallery/sessionDates';
+import { getLastDate } from './planDays';
+import { findAppointmentPlan } from './planQueries';
+import type { PlanDraft } from './startPlan';
+
+export type PlanPrefill = Pick<
+  PlanDraft,
+  'appointmentId' | 'pieceId' | 'clientId'
+>;
+
+/** Returns the piece's latest done appointment, unless that already has a plan. */
+function findUnplannedAppointment(
+  data: AppData,
+  pieceId: string,
+): Appointment | undefined {
+  const appointment = sortByStart(
+    getPieceAppointments(data.appointments, pieceId),
+  )
+    .filter(({ status }) => status === 'done')
+    .at(-1);
+  return appointment && !findAppointmentPlan(data.plans, appointment.id)
+    ? appointment
+    : undefined;
+}
+
+export function createPlanDraft(
+  data: AppData,
+  template: AftercareTemplate,
+  prefill: PlanPrefill,
+  today: CalendarDate,
+): PlanDraft {
+  const appointment =
+    prefill.pieceId === undefined
+      ? findById(data.appointments, prefill.appointmentId)
+      : findUnplannedAppointment(data, prefill.pieceId);
+  const piece = findById(data.pieces, prefill.pieceId ?? appointment?.pieceId);
+  const sessionDate = appointment
+    ? getLocalDate(appointment.startAt)
+    : piece?.sessionDate ?? today;
+  const isRunning =
+    sessionDate <= today && today <= getLastDate(sessionDate, template);
+
+  return {
+    appointmentId: appointment?.id,
+    pieceId: piece?.id,
+    pieceTitle: piece?.title ?? appointment?.title ?? '',
+    clientId: piece?.clientId ?? appointment?.clientId ?? prefill.clientId,
+    templateId: template.id,
+    startDate: isRunning ? sessionDate : today,
+    reminderTime: DEFAULT_REMINDER_TIME,
+    artistInstructions: appointment?.aftercareInstructions,
+  };
+}

@@ -1,0 +1,85 @@
+import { formatCount } from './textFormats';
+
+export const aftercareMessages = {
+  start: 'Start aftercare',
+  open: 'Open aftercare',
+  assign: 'Assign aftercare plan',
+  newPlan: 'New plan',
+  safetyNote:
+    "Follow your artist's instructions; see a doctor if redness, heat or pus increase.",
+  safetyNoteHint: 'Opens the warning signs',
+  empty: {
+    title: 'Nothing healing right now',
+    clientMessage:
+      'Start a plan after your session to see what to do each day.',
+    artistMessage:
+      'Start a plan after a session to follow how your client heals.',
+  },
+  groups: {
+    ownPlans: { title: 'Your tattoos' },
+    clientPlans: {
+      title: 'Healing clients',
+      emptyTitle: 'No clients are healing',
+      emptyMessage: 'A client appears here until the last day of their plan.',
+    },
+    pastPlans: {
+      title: 'Past plans',
+      emptyTitle: 'No past plans',
+      emptyMessage: 'Plans appear here once they are finished or ended.',
+    },
+  },
+  searchPlans: 'Search plans',
+  pastPlansRow: 'Finished and archived',
+  formatPlanCount: (count: number): string => formatCount(count, 'plan'),
+  formatShowAll: (count: number): string => `Show all ${count}`,
+  statuses: {
+    lastDayPassed: 'Last day passed',
+    finished: 'Finished',
+    archived: 'Archived',
+  },
+  formatDay: (dayIndex: number): string => `Day ${dayIndex}`,
+  formatStart: (relativeDay: string): string => `Starts ${relativeDay}`,
+  formatDateRange: (firstDate: string, lastDate: string): string =>
+    `${firstDate} to ${lastDate}`,
+  progress: 'Plan progress',
+  today: 'Today',
+  allDone: 'All done',
+  formatDoneCount: (doneCount: number, count: number): string =>
+    `${doneCount} of ${count} done`,
+  allDoneToday: 'That’s everything for today.',
+  formatAboutStep: (text: string): string => `Read about: ${text}`,
+  formatOverdueCount: (count: number): string =>
+    formatCount(count, 'overdue step'),
+  checkAll: 'Check all',
+  addTodayPhoto: 'Add today’s photo',
+  instructions: {
+    own: 'From your artist',
+    client: 'For this client',
+    expand: 'Show more',
+    collapse: 'Show less',
+  },
+  finished: {
+    title: 'Every step is done',
+    message:
+      'Skin heals at its own pace. When you feel yours has, add a photo and mark the tattoo as healed.',
+    healedMessage:
+      'You marked this tattoo as healed. A photo completes its timeline.',
+    addPhoto: 'Add a healed photo',
+  },
+  preparation: {
+    title: 'Get ready',
+    formatSummary: (doneCount: string): string => `Get ready: ${doneCount}`,
+  },
+  notifications: {
+    daily: {
+      title: 'Time for aftercare',
+      formatBody: (date: string): string =>
+        `You have steps to check for ${date}.`,
+    },
+    checkIn: {
+      title: 'Check in with a client',
+      formatBody: (date: string): string =>
+        `An aftercare plan ends on ${date}.`,
+    },
+  },
+};
