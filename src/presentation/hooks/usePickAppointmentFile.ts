@@ -1,3 +1,8 @@
+import { useServices } from '../store/storeContext';
+import { useOpenAppointmentFile } from './useOpenAppointmentFile';
+
 export function usePickAppointmentFile(): () => void {
-  return () => {};
+  const { documentPicker } = useServices();
+  const openAppointmentFile = useOpenAppointmentFile();
+  return () => openAppointmentFile(documentPicker.pickDocument);
 }
