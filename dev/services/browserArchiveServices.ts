@@ -1,8 +1,9 @@
 import type { ArchiveServices } from '../../src/domain/services/archiver';
 import type { BrowserFileStore } from './browserFileStore';
+import { createMemoryArchiver } from './memoryArchiver';
 
 export function createBrowserArchiveServices(
-  _fileStore: BrowserFileStore,
+  fileStore: BrowserFileStore,
 ): ArchiveServices {
-  return {};
+  return { archiver: createMemoryArchiver(fileStore) };
 }

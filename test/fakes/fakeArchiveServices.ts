@@ -1,3 +1,5 @@
-export function createFakeArchiveServices(_fileStore) {
-  return {};
+import { createMemoryArchiver } from '../../dev/services/memoryArchiver';
+
+export function createFakeArchiveServices(fileStore) {
+  return { archiver: createMemoryArchiver(fileStore) };
 }

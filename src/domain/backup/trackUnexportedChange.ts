@@ -1,9 +1,6 @@
-import { COLLECTION_NAMES, type AppData } from '../entities/appData';
+import type { AppData } from '../entities/appData';
 import type { Instant } from '../entities/time';
-
-const USER_COLLECTION_NAMES = COLLECTION_NAMES.filter(
-  name => name !== 'reminders',
-);
+import { hasRecordChange, hasRecords } from './userRecords';
 
 /** Sets `firstUnexportedChangeAt` if `next` is the first change of a record since the last export. */
 export function trackUnexportedChange(
@@ -11,11 +8,11 @@ export function trackUnexportedChange(
   next: AppData,
   now: Instant,
 ): AppData {
-  const hasChange = USER_COLLECTION_NAMES.some(
-    name => next[name] !== previous[name],
-  );
-  const hasRecords = USER_COLLECTION_NAMES.some(name => next[name].length > 0);
-  if (next.settings.firstUnexportedChangeAt || !hasChange || !hasRecords) {
+  if (
+    next.settings.firstUnexportedChangeAt ||
+    !hasRecordChange(previous, next) ||
+    !hasRecords(next)
+  ) {
     return next;
   }
   return {

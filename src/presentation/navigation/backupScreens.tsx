@@ -1,8 +1,27 @@
 import type { ReactNode } from 'react';
-import type { ScreenOptions } from './stack';
+import { DeleteAllDataScreen } from '../screens/backup/DeleteAllDataScreen';
+import { ExportBackupScreen } from '../screens/backup/ExportBackupScreen';
+import { PrivacyScreen } from '../screens/backup/PrivacyScreen';
+import { RestoreBackupScreen } from '../screens/backup/RestoreBackupScreen';
+import { Stack, type ScreenOptions } from './stack';
 
-export type BackupRoutes = { Privacy: undefined };
+export type BackupRoutes = {
+  ExportBackup: undefined;
+  /** `path` is a copy in the cache, which the screen deletes. */
+  RestoreBackup: { path: string };
+  DeleteAllData: undefined;
+  Privacy: undefined;
+};
 
-export function renderBackupScreens(_options: ScreenOptions): ReactNode {
-  return null;
+export function renderBackupScreens({ modal }: ScreenOptions): ReactNode {
+  return (
+    <>
+      <Stack.Screen name="Privacy" component={PrivacyScreen} />
+      <Stack.Group screenOptions={modal}>
+        <Stack.Screen name="ExportBackup" component={ExportBackupScreen} />
+        <Stack.Screen name="RestoreBackup" component={RestoreBackupScreen} />
+        <Stack.Screen name="DeleteAllData" component={DeleteAllDataScreen} />
+      </Stack.Group>
+    </>
+  );
 }
