@@ -27,7 +27,7 @@ function buildBundle(platform) {
   const basePath = `${OUTPUT_DIRECTORY}/${platform}`;
   runCommand(
     'npx',
-    `react-native bundle --platform ${platform} --dev false --entry-file index.js --bundle-output ${basePath}.js --sourcemap-output ${basePath}.map`,
+    `react-native bundle --platform ${platform} --dev false --entry-file index.js --bundle-output ${basePath}.js --sourcemap-output ${basePath}.map --assets-dest ${basePath}-assets`,
   );
   runCommand(
     HERMESC_PATH,
