@@ -28,6 +28,14 @@ function getTopSortIndex(ideas: readonly Idea[]): number {
   return firstIdea ? firstIdea.sortIndex - 1 : 0;
 }
 
+/** Returns the status that saving a draft with `chosenStatus` over `previous` stores. */
+export function getDraftStatus(
+  chosenStatus: IdeaStatus | undefined,
+  previous: Idea | undefined,
+): IdeaStatus {
+  return chosenStatus ?? previous?.status ?? 'collecting';
+}
+
 /** Creates the idea `id` with the highest priority, or edits it if it exists. */
 export function saveIdea(
   data: AppData,
@@ -39,7 +47,7 @@ export function saveIdea(
   const ideas = upsertRecord(data.ideas, {
     ...fields,
     id,
-    status: status ?? previous?.status ?? 'collecting',
+    status: getDraftStatus(status, previous),
     sortIndex: previous?.sortIndex ?? getTopSortIndex(data.ideas),
     createdAt: previous?.createdAt ?? now,
   });

@@ -1,8 +1,25 @@
 import type { ReactNode } from 'react';
-import type { ScreenOptions } from './stack';
+import { IdeaDetailScreen } from '../screens/ideas/IdeaDetailScreen';
+import { IdeaEditorScreen } from '../screens/ideas/IdeaEditorScreen';
+import { IdeaPickerScreen } from '../screens/ideas/IdeaPickerScreen';
+import { Stack, type ScreenOptions } from './stack';
 
-export type IdeaRoutes = { IdeaDetail: { ideaId: string } };
+export type IdeaRoutes = {
+  IdeaDetail: { ideaId: string };
+  IdeaEditor: { ideaId?: string };
+  IdeaPicker: { selectedIdeaId?: string };
+};
 
-export function renderIdeaScreens(_options: ScreenOptions): ReactNode {
-  return null;
+export function renderIdeaScreens({ modal }: ScreenOptions): ReactNode {
+  return (
+    <>
+      <Stack.Screen name="IdeaDetail" component={IdeaDetailScreen} />
+      <Stack.Screen
+        name="IdeaEditor"
+        component={IdeaEditorScreen}
+        options={modal}
+      />
+      <Stack.Screen name="IdeaPicker" component={IdeaPickerScreen} />
+    </>
+  );
 }

@@ -1,6 +1,84 @@
-import type { ReactNode } from 'react';
+import { useNavigation, useRoute } from '@react-navigation/native';
+import PenTool from 'lucide-react-native/icons/pen-tool';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { findById } from '../../../domain/common/records';
 import type { FieldBinding } from '../../hooks/useEditorForm';
+import { ideaMessages } from '../../i18n/ideaMessages';
+import type { ScreenProps } from '../../navigation/routes';
+import { useAppState } from '../../store/storeContext';
+import { Card } from '../common/Card';
+import { Field } from '../common/Field';
+import { IconButton } from '../common/IconButton';
+import { PickerButton } from '../common/PickerButton';
+import { IdeaRow } from './IdeaRow';
 
-interface IdeaFieldProps extends FieldBinding<string | undefined> {}
+type EditorProps = ScreenProps<'AppointmentEditor'>;
 
-export const IdeaField = (_props: IdeaFieldProps): ReactNode => null;
+const messages = ideaMessages.link;
+
+/** Calls `onPick` with each `ideaId` that the picker screen writes to the editor's route. */
+function usePickedIdea(onPick: (ideaId: string) => void): void {
+  const navigation = useNavigation<EditorProps['navigation']>();
+  const { ideaId } = useRoute<EditorProps['route']>().params;
+  const handlePick = useEffectEvent(onPick);
+  useEffect(() => {
+    if (ideaId !== undefined) {
+      handlePick(ideaId);
+      navigation.setParams({ ideaId: undefined });
+    }
+  }, [ideaId, navigation]);
+}
+
+export const IdeaField = ({
+  value,
+  onChange,
+}: FieldBinding<string | undefined>): ReactNode => {
+  const navigation = useNavigation();
+  const ideas = useAppState(state => state.data.ideas);
+  usePickedIdea(onChange);
+  if (ideas.length === 0) {
+    return null;
+  }
+
+  const idea = findById(ideas, value);
+  const openPicker = (): void =>
+    navigation.navigate('IdeaPicker', { selectedIdeaId: value });
+
+  return (
+    <Field label={messages.label}>
+      {idea ? (
+        <Card hasPadding={false} style={styles.card}>
+          <View style={styles.idea}>
+            <IdeaRow
+              idea={idea}
+              label={`${messages.label}, ${idea.title}`}
+              hasChevron={false}
+              onPress={openPicker}
+            />
+          </View>
+          <IconButton
+            icon={X}
+            label={messages.remove}
+            color="textSecondary"
+            size={18}
+            onPress={() => onChange(undefined)}
+          />
+        </Card>
+      ) : (
+        <PickerButton
+          label={messages.label}
+          icon={PenTool}
+          placeholder={messages.choose}
+          onPress={openPicker}
+        />
+      )}
+    </Field>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row' },
+  idea: { flex: 1 },
+});

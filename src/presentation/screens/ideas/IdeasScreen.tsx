@@ -1,3 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { AddButton } from '../../components/common/AddButton';
+import { Screen } from '../../components/common/Screen';
+import { SearchToggle } from '../../components/common/SearchToggle';
+import { IdeaCard } from '../../components/ideas/IdeaCard';
+import { IdeaList } from '../../components/ideas/IdeaList';
+import { IdeaSearch } from '../../components/ideas/IdeaSearch';
+import { NoIdeas } from '../../components/ideas/NoIdeas';
+import { useSearch } from '../../hooks/useSearch';
+import { commonMessages } from '../../i18n/commonMessages';
+import { ideaMessages } from '../../i18n/ideaMessages';
+import { useAppState } from '../../store/storeContext';
 
-export const IdeasScreen = (): ReactNode => null;
+export const IdeasScreen = (): ReactNode => {
+  const navigation = useNavigation();
+  const hasIdeas = useAppState(state => state.data.ideas.length > 0);
+  const search = useSearch();
+  const handleAdd = (): void => navigation.navigate('IdeaEditor', {});
+
+  return (
+    <Screen
+      title={commonMessages.tabs.Ideas}
+      variant="tab"
+      headerActions={hasIdeas && <SearchToggle search={search} />}
+    >
+      {!hasIdeas && <NoIdeas onAdd={handleAdd} />}
+      {hasIdeas && search.isOpen && (
+        <IdeaSearch
+          search={search}
+          autoFocus
+          renderIdea={idea => <IdeaCard idea={idea} />}
+        />
+      )}
+      {hasIdeas && !search.isOpen && (
+        <>
+          <IdeaList />
+          <AddButton label={ideaMessages.add} onPress={handleAdd} />
+        </>
+      )}
+    </Screen>
+  );
+};
