@@ -9,15 +9,24 @@ export const getPieceAppointments = createGroupLookup<Appointment>(
   appointment => appointment.pieceId,
 );
 
+export function getDoneAppointments(
+  appointments: readonly Appointment[],
+  pieceId: string,
+): Appointment[] {
+  return getPieceAppointments(appointments, pieceId).filter(
+    appointment => appointment.status === 'done',
+  );
+}
+
 /** Returns `piece.sessionDate` and the dates of its done appointments, earliest first, without repeats. */
 export function getSessionDates(
   piece: TattooPiece,
   appointments: readonly Appointment[],
 ): CalendarDate[] {
   const dates = new Set(
-    getPieceAppointments(appointments, piece.id)
-      .filter(appointment => appointment.status === 'done')
-      .map(appointment => getLocalDate(appointment.startAt)),
+    getDoneAppointments(appointments, piece.id).map(appointment =>
+      getLocalDate(appointment.startAt),
+    ),
   );
   if (piece.sessionDate !== undefined) {
     dates.add(piece.sessionDate);

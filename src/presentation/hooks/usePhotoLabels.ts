@@ -1,12 +1,9 @@
-import { findById } from '../../domain/common/records';
 import type { GalleryPhoto } from '../../domain/entities/gallery';
-import {
-  getHealingDayIndex,
-  getSessionDates,
-} from '../../domain/gallery/sessionDates';
+import { getHealingDayIndex } from '../../domain/gallery/sessionDates';
 import { formatDate } from '../i18n/dateFormats';
 import { galleryMessages } from '../i18n/galleryMessages';
 import { useAppState } from '../store/storeContext';
+import { useSessionDates } from './useSessionDates';
 
 interface PhotoLabels {
   /** `8 June` */
@@ -18,12 +15,9 @@ interface PhotoLabels {
 export function usePhotoLabels({
   pieceId,
   takenAt,
-}: Pick<GalleryPhoto, 'pieceId' | 'takenAt'>): PhotoLabels {
+}: GalleryPhoto): PhotoLabels {
   const today = useAppState(state => state.today);
-  const piece = useAppState(state => findById(state.data.pieces, pieceId));
-  const appointments = useAppState(state => state.data.appointments);
-  const dayIndex =
-    piece && getHealingDayIndex(getSessionDates(piece, appointments), takenAt);
+  const dayIndex = getHealingDayIndex(useSessionDates(pieceId), takenAt);
   return {
     dateLabel: formatDate(takenAt, 'medium', today),
     dayLabel:

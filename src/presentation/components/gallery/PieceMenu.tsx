@@ -1,0 +1,100 @@
+import { useNavigation } from '@react-navigation/native';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Droplets from 'lucide-react-native/icons/droplets';
+import Pencil from 'lucide-react-native/icons/pencil';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Trash from 'lucide-react-native/icons/trash';
+import User from 'lucide-react-native/icons/user';
+import type { ReactNode } from 'react';
+import { sortByStart } from '../../../domain/appointments/appointmentQueries';
+import type { TattooPiece } from '../../../domain/entities/gallery';
+import { isHealed } from '../../../domain/gallery/pieceQueries';
+import { getDoneAppointments } from '../../../domain/gallery/sessionDates';
+import { useDialog } from '../../hooks/useDialog';
+import { useRunAction } from '../../hooks/useRunAction';
+import { commonMessages } from '../../i18n/commonMessages';
+import { galleryMessages } from '../../i18n/galleryMessages';
+import { selectIsArtist } from '../../store/appState';
+import { createGalleryActions } from '../../store/galleryActions';
+import { useActions, useAppState } from '../../store/storeContext';
+import { MenuButton } from '../common/MenuButton';
+
+const messages = galleryMessages.detail;
+
+interface PieceMenuProps {
+  piece: TattooPiece;
+  photoCount: number;
+}
+
+export const PieceMenu = ({ piece, photoCount }: PieceMenuProps): ReactNode => {
+  const { navigate } = useNavigation();
+  const { markPieceHealing, deletePiece } = useActions(createGalleryActions);
+  const { askConfirmation } = useDialog();
+  const runAction = useRunAction();
+  const isArtist = useAppState(selectIsArtist);
+  const appointments = useAppState(state => state.data.appointments);
+  const plans = useAppState(state => state.data.plans);
+
+  const { id: pieceId, clientId } = piece;
+  const piecePlans = plans.filter(plan => plan.pieceId === pieceId);
+  const planId = piecePlans.at(-1)?.id;
+  const doneAppointments = getDoneAppointments(appointments, pieceId);
+  const appointmentId = sortByStart(doneAppointments).at(-1)?.id;
+
+  const handleDelete = async (): Promise<void> => {
+    const isConfirmed = await askConfirmation({
+      title: messages.deleteTitle,
+      message: messages.formatDeletion(photoCount, piecePlans.length),
+      confirmLabel: commonMessages.delete,
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await runAction(() => deletePiece(pieceId), {
+        success: messages.deleted,
+      });
+    }
+  };
+
+  return (
+    <MenuButton
+      title={piece.title}
+      items={[
+        {
+          icon: Pencil,
+          title: commonMessages.edit,
+          onPress: () => navigate('PieceEditor', { pieceId }),
+        },
+        isHealed(piece) && {
+          icon: RotateCcw,
+          title: messages.markHealing,
+          onPress: () =>
+            runAction(() => markPieceHealing(pieceId), {
+              success: messages.markedHealing,
+            }),
+        },
+        planId !== undefined && {
+          icon: Droplets,
+          title: messages.openPlan,
+          onPress: () => navigate('PlanDetail', { planId }),
+        },
+        appointmentId !== undefined && {
+          icon: CalendarDays,
+          title: messages.openSession,
+          onPress: () => navigate('AppointmentDetail', { appointmentId }),
+        },
+        isArtist &&
+          clientId !== undefined && {
+            icon: User,
+            title: messages.openClient,
+            onPress: () => navigate('ClientDetail', { clientId }),
+          },
+        {
+          icon: Trash,
+          title: commonMessages.delete,
+          isDestructive: true,
+          onPress: handleDelete,
+        },
+      ]}
+    />
+  );
+};

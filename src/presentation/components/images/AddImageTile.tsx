@@ -1,0 +1,37 @@
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { colors, radii } from '../../theme';
+import { Icon } from '../common/Icon';
+import { Touchable } from '../common/Touchable';
+
+interface AddImageTileProps {
+  label: string;
+  size: number;
+  onPress: () => void;
+}
+
+export const AddImageTile = ({
+  label,
+  size,
+  onPress,
+}: AddImageTileProps): ReactNode => (
+  <Touchable
+    label={label}
+    onPress={() => onPress()}
+    style={[styles.tile, { width: size, height: size }]}
+  >
+    <Icon icon={Plus} />
+  </Touchable>
+);
+
+const styles = StyleSheet.create({
+  tile: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.image,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.controlOutline,
+  },
+});
