@@ -33,12 +33,12 @@ export const aftercareMessages = {
   formatPlanCount: (count: number): string => formatCount(count, 'plan'),
   formatShowAll: (count: number): string => `Show all ${count}`,
   statuses: {
+    upcoming: 'Starts later',
     lastDayPassed: 'Last day passed',
     finished: 'Finished',
     archived: 'Archived',
   },
   formatDay: (dayIndex: number): string => `Day ${dayIndex}`,
-  formatStart: (relativeDay: string): string => `Starts ${relativeDay}`,
   formatDateRange: (firstDate: string, lastDate: string): string =>
     `${firstDate} to ${lastDate}`,
   progress: 'Plan progress',
@@ -51,6 +51,7 @@ export const aftercareMessages = {
   formatOverdueCount: (count: number): string =>
     formatCount(count, 'overdue step'),
   checkAll: 'Check all',
+  addHealedPhoto: 'Add a healed photo',
   addTodayPhoto: 'Add today’s photo',
   instructions: {
     own: 'From your artist',
@@ -58,13 +59,17 @@ export const aftercareMessages = {
     expand: 'Show more',
     collapse: 'Show less',
   },
-  finished: {
-    title: 'Every step is done',
-    message:
-      'Skin heals at its own pace. When you feel yours has, add a photo and mark the tattoo as healed.',
-    healedMessage:
-      'You marked this tattoo as healed. A photo completes its timeline.',
-    addPhoto: 'Add a healed photo',
+  guidance: {
+    formatUpcoming: (relativeDay: string, date: string): string =>
+      `Starts ${relativeDay}, on ${date}.`,
+    lastDayPassed:
+      'Check the remaining steps to finish this plan, or end it as it is.',
+    finished:
+      'Every step is done. Skin heals at its own pace, so add a photo when you feel yours has.',
+    clientFinished:
+      'The last day has passed. Ask your client how it is healing, and for a photo.',
+    healed: 'You marked this tattoo as healed.',
+    archived: 'This plan has ended, so it has no reminders.',
   },
   preparation: {
     title: 'Get ready',

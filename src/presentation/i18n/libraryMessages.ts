@@ -1,6 +1,7 @@
 export const libraryMessages = {
   title: 'Library',
   search: 'Search the library',
+  searchField: 'Search articles',
   formatSourceLine: (name: string, year?: number): string =>
     `${name}, ${year ?? 'undated'}`,
   formatLeadSource: (sourceLine: string): string => `Source: ${sourceLine}`,

@@ -4,7 +4,6 @@ export const planMessages = {
   detail: {
     title: 'Aftercare plan',
     days: 'Days of the plan',
-    day: 'Day',
     done: 'done',
     overdue: 'overdue',
     checkDay: 'Check the whole day',
@@ -17,7 +16,6 @@ export const planMessages = {
     optionsSection: 'Plan',
     addInstructions: 'Add instructions',
     editInstructions: 'Edit instructions',
-    photos: 'Photos',
     send: 'Send instructions',
     end: 'End plan',
     ended: 'Plan ended',
@@ -57,10 +55,10 @@ export const planMessages = {
       `This is day 0, usually the day of the session. The last day is ${lastDate}.`,
     formatMovedTime: (time: string): string =>
       `That is in your quiet hours, so it comes at ${time} instead.`,
+    notificationsOff: 'It won’t arrive until you allow notifications.',
     dressing: 'Film dressing',
-    noDressing: 'No film',
-    formatDressing: (dayCount: number): string =>
-      `Leave on for ${formatCount(dayCount, 'day')}`,
+    formatDressing: (dayCount?: number): string =>
+      dayCount ? `Leave on for ${formatCount(dayCount, 'day')}` : 'No film',
     own: {
       reminder: 'Daily reminder',
       reminderHint: 'Comes only on days with steps left to check.',

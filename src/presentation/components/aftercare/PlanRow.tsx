@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactNode } from 'react';
+import {
+  getPlanPhase,
+  type PlanPhase,
+} from '../../../domain/aftercare/planOverview';
+import { useClient } from '../../hooks/useClient';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
+import { useResolvedPlan } from '../../hooks/usePlanOverview';
+import { formatPlanDates, formatPlanStatus } from '../../i18n/planFormats';
+import { joinDetails } from '../../i18n/textFormats';
+import { useAppState } from '../../store/storeContext';
+import { CardRow } from '../common/CardRow';
+import { StatusChip, type ChipColor } from '../common/StatusChip';
+import { PieceCover } from '../gallery/PieceCover';
+
+const PHASE_COLORS: Record<PlanPhase, ChipColor> = {
+  upcoming: 'info',
+  running: 'accent',
+  lastDayPassed: 'accent',
+  finished: 'success',
+  archived: 'textSecondary',
+};
+
+interface PlanRowProps {
+  planId: string;
+  /** False where the surrounding screen already names the client. */
+  hasClientName?: boolean;
+}
+
+export const PlanRow = memo(
+  ({ planId, hasClientName = true }: PlanRowProps): ReactNode => {
+    const navigation = useNavigation();
+    const resolvedPlan = useResolvedPlan(planId);
+    const client = useClient(resolvedPlan?.piece.clientId);
+    const today = useAppState(state => state.today);
+    const hasLargeText = useHasLargeText();
+    if (!resolvedPlan) {
+      return null;
+    }
+
+    const { piece } = resolvedPlan;
+    const [title, subtitle] =
+      client && hasClientName
+        ? [client.name, piece.title]
+        : [piece.title, formatPlanDates(resolvedPlan, today)];
+    const status = formatPlanStatus(resolvedPlan, today);
+    const color = PHASE_COLORS[getPlanPhase(resolvedPlan, today)];
+    return (
+      <CardRow
+        leading={<PieceCover pieceId={piece.id} size={40} />}
+        title={title}
+        subtitle={joinDetails(hasLargeText && status, subtitle)}
+        subtitleLineCount={2}
+        label={[title, subtitle, status].join(', ')}
+        trailing={!hasLargeText && <StatusChip label={status} color={color} />}
+        hasChevron={false}
+        onPress={() => navigation.navigate('PlanDetail', { planId })}
+      />
+    );
+  },
+);

@@ -1,0 +1,62 @@
+import { getStepSpans } from '../../domain/aftercare/templateQueries';
+import { addDays } from '../../domain/common/dates';
+import type { AftercarePlan } from '../../domain/entities/aftercare';
+import type {
+  AftercareTemplate,
+  DaySpan,
+} from '../../domain/entities/aftercareContent';
+import type { Settings } from '../../domain/entities/settings';
+import { formatDate, formatDateWithYear } from './dateFormats';
+
+/** Summarises the article on infection for a client who does not have the app. */
+const WARNING_SIGNS =
+  'Warning signs: see a doctor straight away for pus, fever or chills, or if redness, heat or pain increase or spread.';
+
+interface PlanMessageInput {
+  plan: AftercarePlan;
+  template: AftercareTemplate;
+  clientName?: string;
+  settings: Pick<Settings, 'displayName' | 'aftercareInstructions'>;
+}
+
+function formatDaySpan({ dayFrom, dayTo }: DaySpan): string {
+  return dayFrom === dayTo ? `day ${dayFrom}` : `days ${dayFrom}–${dayTo}`;
+}
+
+function formatBulletList(heading: string, items: string[]): string {
+  return [heading, ...items.map(item => `• ${item}`)].join('\n');
+}
+
+/** The artist's own instructions come before the template's steps. Day notes are never included. */
+export function formatPlanMessage({
+  plan,
+  template,
+  clientName,
+  settings,
+}: PlanMessageInput): string {
+  const { startDate, dressingDayCount } = plan;
+  const steps = getStepSpans(template, dressingDayCount).map(
+    step => `${step.text} (${formatDaySpan(step)})`,
+  );
+  const avoidItems = new Set(
+    template.stages.flatMap(stage => stage.avoidItems),
+  );
+  const paragraphs = [
+    clientName && `Hi ${clientName},`,
+    settings.aftercareInstructions,
+    plan.artistInstructions,
+    dressingDayCount &&
+      `The film comes off on ${formatDate(
+        addDays(startDate, dressingDayCount),
+        'long',
+      )}.`,
+    formatBulletList(
+      `Your aftercare, with ${formatDateWithYear(startDate, 'long')} as day 0:`,
+      steps,
+    ),
+    formatBulletList('Until it has healed, avoid:', [...avoidItems]),
+    WARNING_SIGNS,
+    settings.displayName,
+  ];
+  return paragraphs.filter(Boolean).join('\n\n');
+}
