@@ -42,13 +42,13 @@ export function formatAmount(amount: Amount, locale: DeviceLocale): string {
   );
 }
 
-/** `€150`, `€150 + £80`, or `None` if `totals` is empty */
+/** Returns one line per currency, or `None` if `totals` is empty. */
 export function formatTotals(
   totals: readonly Amount[],
   locale: DeviceLocale,
 ): string {
   return (
-    totals.map(total => formatAmount(total, locale)).join(' + ') ||
+    totals.map(total => formatAmount(total, locale)).join('\n') ||
     paymentMessages.noTotal
   );
 }

@@ -8,14 +8,14 @@ export const studioMessages = {
       title: 'Today',
       empty: {
         title: 'No sessions today',
-        message: 'A day for drawing, or room for a walk-in.',
+        message: 'Your day is free for drawing, or for a client who walks in.',
       },
     },
     week: {
       title: 'This week',
       empty: {
         title: 'No sessions this week',
-        message: 'Book a client, and your hours add up here.',
+        message: 'Once you book a client, your hours for the week add up here.',
       },
     },
   },
@@ -28,7 +28,7 @@ export const studioMessages = {
     backToAppointments: 'Back to appointments',
     empty: {
       title: 'No deposits due',
-      message: 'A session shows here until its deposit is paid.',
+      message: 'Add a deposit to a session, and it stays here until it’s paid.',
     },
   },
 };

@@ -97,7 +97,7 @@ test('totals the due deposits of each currency separately', async () => {
   );
 
   expect(
-    screen.getByRole('button', { name: 'Deposits due, €200 + £100' }),
+    screen.getByRole('button', { name: 'Deposits due, €200\n£100' }),
   ).toBeVisible();
 });
 

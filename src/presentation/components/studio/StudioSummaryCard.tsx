@@ -10,6 +10,9 @@ import { Card } from '../common/Card';
 import { StatisticRow, type Statistic } from '../common/StatisticRow';
 import { ClientsToRemindRow } from '../messages/ClientsToRemindRow';
 
+/** Longer text needs the smaller variant to fit a cell at a window width of 320. */
+const MAX_LARGE_VALUE_LENGTH = 8;
+
 export const StudioSummaryCard = (): ReactNode => {
   const navigation = useNavigation();
   const locale = useAppState(state => state.locale);
@@ -18,6 +21,8 @@ export const StudioSummaryCard = (): ReactNode => {
   );
   const todayWorkload = useWorkload('today');
   const weekWorkload = useWorkload('week');
+  const depositText = formatTotals(depositsDue.totals, locale);
+  const hasLongValue = depositText.length > MAX_LARGE_VALUE_LENGTH;
 
   const statistics: Statistic[] = [
     {
@@ -32,14 +37,17 @@ export const StudioSummaryCard = (): ReactNode => {
     },
     {
       label: studioMessages.deposits.title,
-      value: formatTotals(depositsDue.totals, locale),
+      value: depositText,
       onPress: () => navigation.navigate('DepositsDue'),
     },
   ];
 
   return (
     <Card hasPadding={false}>
-      <StatisticRow statistics={statistics} />
+      <StatisticRow
+        statistics={statistics}
+        valueVariant={hasLongValue ? 'rowTitle' : 'headerTitle'}
+      />
       <ClientsToRemindRow />
     </Card>
   );

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Workload } from '../../../domain/studio/workload';
 import { formatTotals } from '../../i18n/amountFormats';
+import { appointmentMessages } from '../../i18n/appointmentMessages';
 import { formatDate, formatDuration } from '../../i18n/dateFormats';
 import { studioMessages } from '../../i18n/studioMessages';
 import { useAppState } from '../../store/storeContext';
@@ -15,28 +16,25 @@ interface WorkloadCardProps {
   workload: Workload;
 }
 
-/** `Thursday 10 June` or `7 June – 13 June` */
-function formatPeriod({ firstDate, lastDate }: Workload): string {
-  return firstDate === lastDate
-    ? formatDate(firstDate, 'long')
-    : `${formatDate(firstDate, 'medium')} – ${formatDate(lastDate, 'medium')}`;
-}
-
 export const WorkloadCard = ({ workload }: WorkloadCardProps): ReactNode => {
   const locale = useAppState(state => state.locale);
-  const { appointments, durationMin, balanceTotals } = workload;
+  const { firstDate, lastDate, appointments, durationMin, balanceTotals } =
+    workload;
   return (
     <Card tone="accent" hasPadding={false}>
-      <AppText variant="headline" align="center" style={styles.period}>
-        {formatPeriod(workload)}
-      </AppText>
+      <View style={styles.heading}>
+        {firstDate !== lastDate && (
+          <AppText variant="sectionLabel" color="accent" align="center">
+            {formatDate(firstDate, 'short')} – {formatDate(lastDate, 'short')}
+          </AppText>
+        )}
+        <AppText variant="headline" align="center">
+          {appointmentMessages.formatSessionCount(appointments.length)}
+        </AppText>
+      </View>
       <Divider color="accentBorder" />
       <StatisticRow
         statistics={[
-          {
-            label: studioMessages.sessionCount,
-            value: String(appointments.length),
-          },
           {
             label: studioMessages.duration,
             value: formatDuration(durationMin, 'short'),
@@ -52,5 +50,5 @@ export const WorkloadCard = ({ workload }: WorkloadCardProps): ReactNode => {
 };
 
 const styles = StyleSheet.create({
-  period: { padding: spacing.cardPadding },
+  heading: { gap: 4, padding: spacing.cardPadding },
 });
