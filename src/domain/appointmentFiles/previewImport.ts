@@ -36,6 +36,18 @@ export interface ImportPreview {
   match?: ImportMatch;
 }
 
+/** The sender's name and instructions are settings, which change without a new revision. */
+function isLastImportedFile(
+  file: AppointmentFile,
+  existing: Appointment,
+): boolean {
+  return (
+    file.revisionNumber === existing.importedRevisionNumber &&
+    file.counterpartName === existing.importedFrom &&
+    file.aftercareInstructions === existing.aftercareInstructions
+  );
+}
+
 function compareRevisions(
   file: AppointmentFile,
   existing: Appointment,
@@ -44,14 +56,13 @@ function compareRevisions(
   if (file.uid !== existing.uid || file.revisionNumber === undefined) {
     return 'update';
   }
-  // Each device counts its own edits, so a sender's file is compared with that sender's last one.
-  const importedRevisionNumber = isOwnFile(file, existing, settings)
-    ? undefined
-    : existing.importedRevisionNumber;
-  if (file.revisionNumber === importedRevisionNumber) {
+  if (isLastImportedFile(file, existing)) {
     return 'alreadyImported';
   }
-  const knownRevisionNumber = importedRevisionNumber ?? existing.revisionNumber;
+  // Each device counts its own edits, so another sender's file is compared with the last imported one.
+  const knownRevisionNumber = isOwnFile(file, existing, settings)
+    ? existing.revisionNumber
+    : existing.importedRevisionNumber ?? existing.revisionNumber;
   return file.revisionNumber < knownRevisionNumber ? 'older' : 'update';
 }
 

@@ -7,7 +7,7 @@ export const appointmentFileMessages = {
     title: 'Share as file',
     submit: 'Share file',
     nameLabel: 'Your name',
-    nameHint: 'The file says who sent it. You can change this in Settings.',
+    nameHint: 'Shown as the sender, and saved for next time.',
     nameRequired: 'Enter your name, so they know who sent the file.',
     contents: 'What will be sent',
     guide: 'Good to know',
@@ -16,7 +16,7 @@ export const appointmentFileMessages = {
       subtitle: 'If the session changes, send a new file to update their copy.',
     },
     privacy: {
-      title: 'Stays on this phone',
+      title: 'Not in the file',
       artist: 'Private notes, amounts and your client’s record.',
       client: 'Private notes, amounts and your ideas.',
     },
@@ -41,7 +41,7 @@ export const appointmentFileMessages = {
       'Couldn’t open the file. Save it to your phone, then import it from Appointments.',
     past: {
       title: 'No reminders',
-      subtitle: 'This session will be listed under Past.',
+      subtitle: 'It’s listed with your past sessions.',
     },
   },
   matches: {

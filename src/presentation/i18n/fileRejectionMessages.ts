@@ -19,7 +19,7 @@ const FORMAT_CAUSES = {
   empty: 'It’s empty. Ask the sender to share it again.',
   calendarFile: 'It’s a calendar event. Open it with your calendar app.',
   notJson:
-    'It’s damaged, or another kind of file. Ask the sender to share it again.',
+    'It isn’t valid JSON, so it’s damaged or another kind of file. Ask the sender to share it again.',
   otherType: 'It holds something other than a tattoo appointment.',
   unknownVersion:
     'It has a version that this app doesn’t know. Update Stipple, then try again.',
@@ -33,7 +33,7 @@ const FIELDS = {
   title: { name: 'title', rule: formatTextRule(MAX_NAME_LENGTH) },
   startAt: {
     name: 'start',
-    rule: 'a real date and time, written like 2027-06-14 13:00',
+    rule: 'a real date and time, with the year first',
   },
   durationMin: {
     name: 'duration',
