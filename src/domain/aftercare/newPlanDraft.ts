@@ -6,7 +6,7 @@ import type { AftercareTemplate } from '../entities/aftercareContent';
 import type { AppData } from '../entities/appData';
 import type { Appointment } from '../entities/appointment';
 import type { CalendarDate } from '../entities/time';
-import { getPieceAppointments } from '../gallery/sessionDates';
+import { getDoneAppointments } from '../gallery/sessionDates';
 import { getLastDate } from './planDays';
 import { findAppointmentPlan } from './planQueries';
 import type { PlanDraft } from './startPlan';
@@ -22,10 +22,8 @@ function findUnplannedAppointment(
   pieceId: string,
 ): Appointment | undefined {
   const appointment = sortByStart(
-    getPieceAppointments(data.appointments, pieceId),
-  )
-    .filter(({ status }) => status === 'done')
-    .at(-1);
+    getDoneAppointments(data.appointments, pieceId),
+  ).at(-1);
   return appointment && !findAppointmentPlan(data.plans, appointment.id)
     ? appointment
     : undefined;

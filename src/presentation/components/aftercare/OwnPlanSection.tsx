@@ -1,7 +1,10 @@
+import Archive from 'lucide-react-native/icons/archive';
 import type { ReactNode } from 'react';
 import { usePlanCommands } from '../../hooks/usePlanCommands';
 import { usePlanOverview } from '../../hooks/usePlanOverview';
+import { planMessages } from '../../i18n/planMessages';
 import { RowGroup } from '../common/RowGroup';
+import { ChecklistRow } from './ChecklistRow';
 import { HealedPhotoRows } from './HealedPhotoRows';
 import { InstructionsCard } from './InstructionsCard';
 import { OverdueRow } from './OverdueRow';
@@ -14,7 +17,7 @@ interface OwnPlanSectionProps {
 
 export const OwnPlanSection = ({ planId }: OwnPlanSectionProps): ReactNode => {
   const overview = usePlanOverview(planId);
-  const { openPlan } = usePlanCommands(planId);
+  const { openPlan, endPlan } = usePlanCommands(planId);
   if (!overview) {
     return null;
   }
@@ -32,6 +35,12 @@ export const OwnPlanSection = ({ planId }: OwnPlanSectionProps): ReactNode => {
       {phase === 'lastDayPassed' && (
         <RowGroup>
           <OverdueRow overview={overview} />
+          <ChecklistRow
+            icon={Archive}
+            color="accent"
+            text={planMessages.detail.end}
+            onPress={endPlan}
+          />
         </RowGroup>
       )}
     </>

@@ -1,4 +1,3 @@
-import Images from 'lucide-react-native/icons/images';
 import { useState, type ReactNode } from 'react';
 import type { PlanPrefill } from '../../../domain/aftercare/newPlanDraft';
 import { hasActivePlan } from '../../../domain/aftercare/planQueries';
@@ -11,35 +10,40 @@ import { useAppState } from '../../store/storeContext';
 import { ClientField } from '../clients/ClientField';
 import { Field } from '../common/Field';
 import { FieldMessage } from '../common/FieldMessage';
-import { MenuSheet } from '../common/MenuSheet';
-import { PickerButton } from '../common/PickerButton';
 import { RowGroup } from '../common/RowGroup';
 import { TextField } from '../common/TextField';
 import { PieceRow } from '../gallery/PieceRow';
+import { RecipientCard } from '../messages/RecipientCard';
+import { PlanPiecePicker } from './PlanPiecePicker';
 
 interface PlanPieceFieldsProps {
   form: EditorForm<PlanDraft>;
-  /** The session then determines the piece, and the client if it has one. */
-  isFromSession: boolean;
+  /** The appointment then determines the piece, and the client if it has one. */
+  isFromAppointment: boolean;
   onPrefillChange: (prefill: PlanPrefill) => void;
 }
 
 export const PlanPieceFields = ({
   form,
-  isFromSession,
+  isFromAppointment,
   onPrefillChange,
 }: PlanPieceFieldsProps): ReactNode => {
   const { pieceId, clientId } = form.values;
   const isArtist = useAppState(selectIsArtist);
   const plans = useAppState(state => state.data.plans);
   const pieces = useAppState(state => state.data.pieces);
+  const [earlierPlans] = useState(plans);
+  const [hasFixedClient] = useState(
+    isFromAppointment && clientId !== undefined,
+  );
   const piece = findById(pieces, pieceId);
-  const [hasFixedClient] = useState(isFromSession && clientId !== undefined);
-  const [isOpen, setIsOpen] = useState(false);
+  const offeredPieces = isFromAppointment
+    ? []
+    : pieces.filter(other => other.clientId === clientId);
   const messages = planMessages.editor;
 
-  const handleClientChange = (newClientId?: string): void => {
-    if (piece && !isFromSession && newClientId !== clientId) {
+  const handleClientChange = (newClientId: string | undefined): void => {
+    if (piece && !isFromAppointment && newClientId !== clientId) {
       onPrefillChange({ clientId: newClientId });
     } else {
       form.setFields({ clientId: newClientId });
@@ -48,42 +52,27 @@ export const PlanPieceFields = ({
 
   return (
     <>
+      {hasFixedClient && <RecipientCard clientId={clientId} />}
       {isArtist && !hasFixedClient && (
         <ClientField value={clientId} onChange={handleClientChange} />
       )}
-      {!isFromSession && (
+      {(piece || offeredPieces.length > 0) && (
         <Field label={messages.piece}>
-          <PickerButton
-            label={messages.piece}
-            icon={Images}
-            value={piece?.title ?? messages.newPiece}
-            onPress={() => setIsOpen(true)}
-          />
-          {isOpen && (
-            <MenuSheet
-              title={messages.piece}
-              onClose={() => setIsOpen(false)}
-              items={[
-                { id: undefined, title: messages.newPiece },
-                ...pieces.filter(other => other.clientId === clientId),
-              ].map(({ id, title }) => ({
-                title,
-                isSelected: id === pieceId,
-                onPress: () => onPrefillChange({ pieceId: id, clientId }),
-              }))}
+          {isFromAppointment && piece ? (
+            <RowGroup>
+              <PieceRow piece={piece} />
+            </RowGroup>
+          ) : (
+            <PlanPiecePicker
+              pieces={offeredPieces}
+              selectedPiece={piece}
+              onSelect={id => onPrefillChange({ pieceId: id, clientId })}
             />
           )}
+          {piece && hasActivePlan(earlierPlans, piece.id) && (
+            <FieldMessage tone="warning" text={messages.replacesPlan} />
+          )}
         </Field>
-      )}
-      {isFromSession && piece && (
-        <Field label={messages.piece}>
-          <RowGroup>
-            <PieceRow piece={piece} />
-          </RowGroup>
-        </Field>
-      )}
-      {piece && hasActivePlan(plans, piece.id) && !form.isSaving && (
-        <FieldMessage tone="warning" text={messages.replacesPlan} />
       )}
       {!piece && (
         <TextField

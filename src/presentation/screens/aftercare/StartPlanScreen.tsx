@@ -73,7 +73,7 @@ export const StartPlanScreen = ({
     >
       <PlanPieceFields
         form={form}
-        isFromSession={route.params.appointmentId !== undefined}
+        isFromAppointment={route.params.appointmentId !== undefined}
         onPrefillChange={handlePrefillChange}
       />
       <PlanScheduleFields form={form} />
