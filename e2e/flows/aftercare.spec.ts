@@ -66,7 +66,7 @@ test('the plan’s day strip opens scrolled to today', async ({ page }) => {
   await openPreview(page, 'seed=artist');
   await openTab(page, 'Aftercare');
 
-  await pressButton(page, 'Diego Núñez, Two peaks, Day 11');
+  await pressButton(page, /^Diego Núñez, Two peaks/);
 
   await expect(getControl(page, 'radio', 'Day 11, Today')).toBeInViewport();
 });

@@ -6,7 +6,7 @@ import type { AftercareTemplate } from '../entities/aftercareContent';
 import type { AppData } from '../entities/appData';
 import type { Appointment } from '../entities/appointment';
 import type { CalendarDate } from '../entities/time';
-import { getDoneAppointments } from '../gallery/sessionDates';
+import { getDoneAppointments, getSessionDates } from '../gallery/sessionDates';
 import { getLastDate } from './planDays';
 import { findAppointmentPlan } from './planQueries';
 import type { PlanDraft } from './startPlan';
@@ -40,9 +40,10 @@ export function createPlanDraft(
       ? findById(data.appointments, prefill.appointmentId)
       : findUnplannedAppointment(data, prefill.pieceId);
   const piece = findById(data.pieces, prefill.pieceId ?? appointment?.pieceId);
+  const pieceDates = piece ? getSessionDates(piece, data.appointments) : [];
   const sessionDate = appointment
     ? getLocalDate(appointment.startAt)
-    : piece?.sessionDate ?? today;
+    : pieceDates.at(-1) ?? today;
   const isRunning =
     sessionDate <= today && today <= getLastDate(sessionDate, template);
 

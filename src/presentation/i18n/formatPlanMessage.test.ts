@@ -32,7 +32,7 @@ test('states the date on which the film comes off', () => {
 
 test('starts washing on the day the film comes off', () => {
   expect(formatMessage({ dressingDayCount: 3 })).toContain(
-    '• Morning: wash and moisturise (days 3–14)',
+    '• Morning: wash and moisturise (4 March to 15 March)',
   );
 });
 

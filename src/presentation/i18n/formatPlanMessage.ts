@@ -6,7 +6,9 @@ import type {
   DaySpan,
 } from '../../domain/entities/aftercareContent';
 import type { Settings } from '../../domain/entities/settings';
-import { formatDate, formatDateWithYear } from './dateFormats';
+import type { CalendarDate } from '../../domain/entities/time';
+import { aftercareMessages } from './aftercareMessages';
+import { formatDate } from './dateFormats';
 
 /** Summarises the article on infection for a client who does not have the app. */
 const WARNING_SIGNS =
@@ -19,8 +21,16 @@ interface PlanMessageInput {
   settings: Pick<Settings, 'displayName' | 'aftercareInstructions'>;
 }
 
-function formatDaySpan({ dayFrom, dayTo }: DaySpan): string {
-  return dayFrom === dayTo ? `day ${dayFrom}` : `days ${dayFrom}–${dayTo}`;
+/** States dates, because the client has no app that counts the days. */
+function formatDaySpan(
+  startDate: CalendarDate,
+  { dayFrom, dayTo }: DaySpan,
+): string {
+  const firstDate = formatDate(addDays(startDate, dayFrom), 'medium');
+  const lastDate = formatDate(addDays(startDate, dayTo), 'medium');
+  return dayFrom === dayTo
+    ? firstDate
+    : aftercareMessages.formatDateRange(firstDate, lastDate);
 }
 
 function formatBulletList(heading: string, items: string[]): string {
@@ -36,7 +46,7 @@ export function formatPlanMessage({
 }: PlanMessageInput): string {
   const { startDate, dressingDayCount } = plan;
   const steps = getStepSpans(template, dressingDayCount).map(
-    step => `${step.text} (${formatDaySpan(step)})`,
+    step => `${step.text} (${formatDaySpan(startDate, step)})`,
   );
   const avoidItems = new Set(
     template.stages.flatMap(stage => stage.avoidItems),
@@ -50,10 +60,7 @@ export function formatPlanMessage({
         addDays(startDate, dressingDayCount),
         'long',
       )}.`,
-    formatBulletList(
-      `Your aftercare, with ${formatDateWithYear(startDate, 'long')} as day 0:`,
-      steps,
-    ),
+    formatBulletList('Your daily aftercare:', steps),
     formatBulletList('Until it has healed, avoid:', [...avoidItems]),
     WARNING_SIGNS,
     settings.displayName,

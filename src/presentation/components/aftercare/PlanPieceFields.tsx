@@ -32,6 +32,7 @@ export const PlanPieceFields = ({
   const isArtist = useAppState(selectIsArtist);
   const plans = useAppState(state => state.data.plans);
   const pieces = useAppState(state => state.data.pieces);
+  // Read once, so that the plan being saved does not trigger the warning.
   const [earlierPlans] = useState(plans);
   const [hasFixedClient] = useState(
     isFromAppointment && clientId !== undefined,

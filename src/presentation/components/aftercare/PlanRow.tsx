@@ -7,6 +7,7 @@ import {
 import { useClient } from '../../hooks/useClient';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useResolvedPlan } from '../../hooks/usePlanOverview';
+import { formatDate } from '../../i18n/dateFormats';
 import { formatPlanDates, formatPlanStatus } from '../../i18n/planFormats';
 import { joinDetails } from '../../i18n/textFormats';
 import { useAppState } from '../../store/storeContext';
@@ -39,10 +40,11 @@ export const PlanRow = memo(
       return null;
     }
 
-    const { piece } = resolvedPlan;
+    const { plan, piece } = resolvedPlan;
+    const startDate = formatDate(plan.startDate, 'medium', today);
     const [title, subtitle] =
       client && hasClientName
-        ? [client.name, piece.title]
+        ? [client.name, joinDetails(piece.title, startDate)]
         : [piece.title, formatPlanDates(resolvedPlan, today)];
     const status = formatPlanStatus(resolvedPlan, today);
     const color = PHASE_COLORS[getPlanPhase(resolvedPlan, today)];

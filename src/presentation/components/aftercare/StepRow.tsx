@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import CircleSmall from 'lucide-react-native/icons/circle-small';
 import Info from 'lucide-react-native/icons/info';
+import Minus from 'lucide-react-native/icons/minus';
 import type { ReactNode } from 'react';
 import type { DueStep } from '../../../domain/aftercare/planDays';
 import { usePlanCommands } from '../../hooks/usePlanCommands';
@@ -33,7 +33,7 @@ export const StepRow = ({
   );
 
   return isReadOnly ? (
-    <ChecklistRow text={text} icon={CircleSmall} trailing={articleButton} />
+    <ChecklistRow text={text} icon={Minus} trailing={articleButton} />
   ) : (
     <ChecklistRow
       text={text}
