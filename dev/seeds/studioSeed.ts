@@ -112,6 +112,10 @@ function createPortfolio(
       doneAppointments[
         Math.floor((pieceIndex * doneAppointments.length) / pieceCount)
       ]!;
+    // The latest piece is the artist's own, so its plan has steps to check.
+    if (pieceIndex === pieceCount - 1) {
+      appointment.clientId = undefined;
+    }
     const healedAt = addMinutes(appointment.startAt, 5 * WEEK_MIN);
     const piece = createSamplePiece(appointment, {
       placement: random.pickItem(PLACEMENTS),

@@ -1,13 +1,14 @@
+import { createMemoryKeyValueStore } from '../../dev/services/memoryKeyValueStore';
+
 const MAX_VALUE_BYTE_COUNT = 2 * 1024 * 1024;
 
 export function createFakeKeyValueStore() {
   const values = new Map();
+  const store = createMemoryKeyValueStore(values);
   return {
     values,
-    getAllKeys: jest.fn(async () => [...values.keys()]),
-    getMany: jest.fn(async keys =>
-      Object.fromEntries(keys.map(key => [key, values.get(key) ?? null])),
-    ),
+    getAllKeys: jest.fn(store.getAllKeys),
+    getMany: jest.fn(store.getMany),
     setMany: jest.fn(async entries => {
       const oversizedKey = Object.keys(entries).find(
         key => Buffer.byteLength(entries[key]) > MAX_VALUE_BYTE_COUNT,
@@ -17,7 +18,7 @@ export function createFakeKeyValueStore() {
           `Value of ${oversizedKey} exceeds ${MAX_VALUE_BYTE_COUNT} bytes`,
         );
       }
-      Object.entries(entries).forEach(([key, value]) => values.set(key, value));
+      await store.setMany(entries);
     }),
   };
 }

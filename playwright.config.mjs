@@ -1,5 +1,5 @@
-const { defineConfig } = require('@playwright/test');
-const { findChromium } = require('./scripts/findChromium');
+import { defineConfig } from '@playwright/test';
+import { findChromium } from './scripts/findChromium.mjs';
 
 const port = Number(process.env.PREVIEW_PORT ?? 4173);
 
@@ -12,7 +12,7 @@ function createScreenshotProject(width, height) {
   };
 }
 
-module.exports = defineConfig({
+export default defineConfig({
   outputDir: 'build/playwright',
   reporter: 'list',
   fullyParallel: true,

@@ -1,5 +1,5 @@
-const { existsSync } = require('node:fs');
-const path = require('node:path');
+import { existsSync } from 'node:fs';
+import path from 'node:path';
 
 const EXECUTABLE_NAMES = [
   'chromium',
@@ -8,7 +8,7 @@ const EXECUTABLE_NAMES = [
   'chrome.exe',
 ];
 
-function findChromium() {
+export function findChromium() {
   const candidatePaths = process.env.PATH.split(path.delimiter).flatMap(
     directory => EXECUTABLE_NAMES.map(name => path.join(directory, name)),
   );
@@ -19,5 +19,3 @@ function findChromium() {
   }
   return executablePath;
 }
-
-module.exports = { findChromium };

@@ -1,7 +1,7 @@
 // Builds both release bundles and compiles them to Hermes bytecode. Needs neither platform's SDK.
-const { execFileSync } = require('node:child_process');
-const { mkdirSync, readFileSync, statSync } = require('node:fs');
-const path = require('node:path');
+import { execFileSync } from 'node:child_process';
+import { mkdirSync, readFileSync, statSync } from 'node:fs';
+import path from 'node:path';
 
 const OUTPUT_DIRECTORY = 'build/bundles';
 const MAX_BYTE_COUNT = 4_000_000;
