@@ -12,6 +12,7 @@ import { spacing } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { StatisticRow } from '../common/StatisticRow';
+import { StatusChip } from '../common/StatusChip';
 import { TextCard } from '../common/TextCard';
 import { ClientAvatar } from './ClientAvatar';
 
@@ -38,6 +39,12 @@ export const ClientSummary = ({ client }: ClientSummaryProps): ReactNode => {
               formatDateWithYear(client.createdAt, 'month'),
             )}
           </AppText>
+          {client.noShowCount > 0 && (
+            <StatusChip
+              label={clientMessages.formatNoShowCount(client.noShowCount)}
+              color="error"
+            />
+          )}
         </View>
       </View>
       <Card hasPadding={false}>
@@ -61,5 +68,5 @@ export const ClientSummary = ({ client }: ClientSummaryProps): ReactNode => {
 const styles = StyleSheet.create({
   summary: { gap: spacing.cardGap, paddingBottom: spacing.cardGap },
   heading: { flexDirection: 'row', gap: spacing.cardPadding, paddingBottom: 4 },
-  texts: { flex: 1, justifyContent: 'center', gap: 2 },
+  texts: { flex: 1, alignItems: 'flex-start', gap: 4 },
 });
