@@ -32,7 +32,7 @@ for (const seed of ['artist', 'artist-longest']) {
 }
 
 test('reminding: no one left', async ({ page }) => {
-  await openPreview(page, 'seed=artist');
+  await openPreview(page, 'seed=artist&notifications=denied');
   await page.clock.fastForward('48:00:00');
   await pressButton(page, '1 client to remind');
   await pressButton(page, /^Diego/);
