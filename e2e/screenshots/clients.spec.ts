@@ -40,6 +40,13 @@ for (const seed of ['artist', 'artist-longest']) {
   });
 }
 
+test('client with no-shows and no next session', async ({ page }) => {
+  await openPreview(page, 'seed=artist');
+  await openTab(page, 'Clients');
+  await pressButton(page, /^Zoë/);
+  await captureScreen(page, 'client-detail-no-shows');
+});
+
 test('clients: empty states', async ({ page }) => {
   await openPreview(page, 'seed=fresh');
   await getControl(page, 'radio', /^Artist/).click();

@@ -1,3 +1,4 @@
+import { getClientPlans } from '../aftercare/planQueries';
 import { isOpen } from '../appointments/appointmentQueries';
 import type { AppData } from '../entities/appData';
 import { getClientAppointments, getClientPieces } from './clientQueries';
@@ -15,14 +16,10 @@ export function countClientRecords(
   clientId: string,
 ): ClientRecordCounts {
   const appointments = getClientAppointments(data.appointments, clientId);
-  const pieces = getClientPieces(data.pieces, clientId);
-  const plans = data.plans.filter(plan =>
-    pieces.some(piece => piece.id === plan.pieceId),
-  );
   return {
     appointmentCount: appointments.length,
     openAppointmentCount: appointments.filter(isOpen).length,
-    planCount: plans.length,
-    pieceCount: pieces.length,
+    planCount: getClientPlans(data, clientId).length,
+    pieceCount: getClientPieces(data.pieces, clientId).length,
   };
 }

@@ -1,5 +1,5 @@
 import type { ClientRecordCounts } from '../../domain/clients/countClientRecords';
-import { formatCount, joinDetails } from './textFormats';
+import { formatCount, formatList, joinDetails } from './textFormats';
 
 function formatNoShowCount(count: number): string {
   return formatCount(count, 'no-show');
@@ -22,24 +22,25 @@ function formatDeletionEffects({
   pieceCount,
 }: ClientRecordCounts): string {
   const effects = [
-    'Their details will be deleted.',
     openAppointmentCount > 0 &&
-      `${formatCount(openAppointmentCount, 'open session')} will be cancelled.`,
-    planCount > 0 &&
-      `${formatCount(planCount, 'aftercare plan')} will be deleted.`,
-    appointmentCount > 0 &&
-      `Their name and all notes will be removed from ${formatCount(
-        appointmentCount,
-        'session',
-      )}.`,
-    'This can’t be undone.',
-  ]
-    .filter(Boolean)
-    .join(' ');
-  const pieces = formatCount(pieceCount, 'tattoo');
-  return pieceCount === 0
-    ? effects
-    : `${effects}\n\nKeep their ${pieces} in your gallery, without their name?`;
+      `cancels ${formatCount(openAppointmentCount, 'open session')}`,
+    planCount > 0 && `deletes ${formatCount(planCount, 'aftercare plan')}`,
+    appointmentCount > 0
+      ? `removes their name and notes from ${formatCount(
+          appointmentCount,
+          'session',
+        )}`
+      : 'removes their name and notes',
+  ].filter(effect => effect !== false);
+  const paragraphs = [
+    `This ${formatList(effects)}. It can’t be undone.`,
+    pieceCount > 0 &&
+      `Their ${formatCount(
+        pieceCount,
+        'tattoo',
+      )} can stay in your gallery unlinked, or be deleted with all photos.`,
+  ];
+  return paragraphs.filter(Boolean).join('\n\n');
 }
 
 export const clientMessages = {
@@ -70,7 +71,7 @@ export const clientMessages = {
     contactNotePlaceholder: 'Phone, email or handle',
     notes: 'Notes',
     notesPlaceholder: 'Allergies, skin, preferences',
-    notesHint: 'Only for you. Never part of a message or an appointment file.',
+    notesHint: 'Only for you. Never sent to the client.',
   },
   detail: {
     formatCreatedAt: (month: string): string => `Added in ${month}`,

@@ -6,7 +6,7 @@ export const contactMessages = {
   composer: {
     text: 'Message',
     textRequired: 'Write a message first.',
-    hint: 'Change anything you like, then choose the app to send it with.',
+    hint: 'Edit it as you like before you share it.',
     share: 'Share',
     shareFailed: 'Couldn’t open sharing. Try again, or copy the message.',
     copy: 'Copy',
@@ -29,7 +29,7 @@ export const contactMessages = {
       cancellation: 'Tell them that this session is cancelled.',
     },
   },
-  statusTitle: 'Has the client been reminded?',
+  statusTitle: 'Reminder status',
   statuses: {
     pending: 'Not reminded yet',
     reminded: 'Reminded, not confirmed',
@@ -49,6 +49,8 @@ export const contactMessages = {
       count === 0
         ? 'No clients to remind'
         : `${formatCount(count, 'client')} to remind`,
+    formatStart: (start: string): string =>
+      start.charAt(0).toUpperCase() + start.slice(1),
     message: 'Message',
     allReminded: {
       title: 'Everyone is reminded',

@@ -20,7 +20,7 @@ export const ClientLinkRow = memo(
     const nextAppointment = useAppState(state =>
       findNextClientAppointment(state.data.appointments, client.id, state.now),
     );
-    const subtitle = nextAppointment
+    const nextSessionText = nextAppointment
       ? clientMessages.formatNextSession(
           formatDayAndTime(nextAppointment.startAt, today, locale),
         )
@@ -29,7 +29,7 @@ export const ClientLinkRow = memo(
     return (
       <ClientRow
         client={client}
-        subtitle={subtitle}
+        details={[nextSessionText]}
         onPress={() =>
           navigation.navigate('ClientDetail', { clientId: client.id })
         }

@@ -12,9 +12,9 @@ import { spacing } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { StatisticRow } from '../common/StatisticRow';
-import { StatusChip } from '../common/StatusChip';
 import { TextCard } from '../common/TextCard';
 import { ClientAvatar } from './ClientAvatar';
+import { NoShowChip } from './NoShowChip';
 
 interface ClientSummaryProps {
   client: Client;
@@ -39,12 +39,7 @@ export const ClientSummary = ({ client }: ClientSummaryProps): ReactNode => {
               formatDateWithYear(client.createdAt, 'month'),
             )}
           </AppText>
-          {client.noShowCount > 0 && (
-            <StatusChip
-              label={clientMessages.formatNoShowCount(client.noShowCount)}
-              color="error"
-            />
-          )}
+          <NoShowChip count={client.noShowCount} />
         </View>
       </View>
       <Card hasPadding={false}>
@@ -68,5 +63,5 @@ export const ClientSummary = ({ client }: ClientSummaryProps): ReactNode => {
 const styles = StyleSheet.create({
   summary: { gap: spacing.cardGap, paddingBottom: spacing.cardGap },
   heading: { flexDirection: 'row', gap: spacing.cardPadding, paddingBottom: 4 },
-  texts: { flex: 1, alignItems: 'flex-start', gap: 4 },
+  texts: { flex: 1, justifyContent: 'center', gap: 4 },
 });

@@ -9,7 +9,6 @@ import {
 import { useClient } from '../../hooks/useClient';
 import { formatDayAndTime } from '../../i18n/clientFormats';
 import { contactMessages } from '../../i18n/contactMessages';
-import { joinDetails } from '../../i18n/textFormats';
 import { useAppState } from '../../store/storeContext';
 import { sizes, spacing } from '../../theme';
 import { ClientRow } from '../clients/ClientRow';
@@ -41,7 +40,12 @@ export const ContactCard = ({
     <Card hasPadding={false}>
       <ClientRow
         client={client}
-        subtitle={joinDetails(title, formatDayAndTime(startAt, today, locale))}
+        details={[
+          contactMessages.list.formatStart(
+            formatDayAndTime(startAt, today, locale),
+          ),
+          title,
+        ]}
         onPress={() =>
           navigation.navigate('AppointmentDetail', { appointmentId })
         }

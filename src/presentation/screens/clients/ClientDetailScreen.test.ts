@@ -86,7 +86,7 @@ test('states what a deletion affects', async () => {
 
   expect(
     screen.getByText(
-      '1 open session will be cancelled. 1 aftercare plan will be deleted. Their name and all notes will be removed from 1 session.',
+      'This cancels 1 open session, deletes 1 aftercare plan and removes their name and notes from 1 session.',
       { exact: false },
     ),
   ).toBeOnTheScreen();

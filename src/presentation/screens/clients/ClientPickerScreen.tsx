@@ -1,13 +1,15 @@
 import Plus from 'lucide-react-native/icons/plus';
 import UserX from 'lucide-react-native/icons/user-x';
-import type { ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
+import type { Client } from '../../../domain/entities/client';
+import { ClientList } from '../../components/clients/ClientList';
 import { ClientRow } from '../../components/clients/ClientRow';
-import { ClientSearch } from '../../components/clients/ClientSearch';
 import { NoClients } from '../../components/clients/NoClients';
 import { Button } from '../../components/common/Button';
 import { CardRow } from '../../components/common/CardRow';
 import { RowGroup } from '../../components/common/RowGroup';
 import { Screen } from '../../components/common/Screen';
+import { SearchField } from '../../components/common/SearchField';
 import { createClientSelectionAction } from '../../hooks/useClientPicker';
 import { useSearch } from '../../hooks/useSearch';
 import { clientMessages } from '../../i18n/clientMessages';
@@ -23,8 +25,25 @@ export const ClientPickerScreen = ({
   const search = useSearch();
   const { title, noClient } = clientMessages.picker;
 
-  const handleSelect = (clientId?: string): void =>
-    navigation.dispatch(createClientSelectionAction(callerRouteName, clientId));
+  const handleSelect = useCallback(
+    (clientId?: string): void =>
+      navigation.dispatch(
+        createClientSelectionAction(callerRouteName, clientId),
+      ),
+    [callerRouteName, navigation],
+  );
+
+  const renderClient = useCallback(
+    (client: Client): ReactNode => (
+      <ClientRow
+        client={client}
+        details={[client.contactNote]}
+        isSelected={client.id === selectedClientId}
+        onPress={() => handleSelect(client.id)}
+      />
+    ),
+    [handleSelect, selectedClientId],
+  );
 
   const handleAdd = (): void =>
     navigation.navigate('ClientEditor', {
@@ -60,18 +79,17 @@ export const ClientPickerScreen = ({
         <Button label={clientMessages.add} icon={Plus} onPress={handleAdd} />
       }
     >
-      <ClientSearch
-        search={search}
+      <SearchField
+        label={clientMessages.search}
+        value={search.query}
+        onChange={search.setQuery}
         autoFocus
+      />
+      <ClientList
+        query={search.deferredQuery}
+        onQueryChange={search.setQuery}
+        renderClient={renderClient}
         header={canClear ? clearRow : undefined}
-        renderClient={client => (
-          <ClientRow
-            client={client}
-            subtitle={client.contactNote}
-            isSelected={client.id === selectedClientId}
-            onPress={() => handleSelect(client.id)}
-          />
-        )}
       />
     </Screen>
   );

@@ -1,53 +1,45 @@
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { searchClients } from '../../../domain/clients/searchClients';
 import type { Client } from '../../../domain/entities/client';
-import type { SearchState } from '../../hooks/useSearch';
-import { clientMessages } from '../../i18n/clientMessages';
 import { useAppState } from '../../store/storeContext';
 import { spacing } from '../../theme';
 import { CardSegment } from '../common/CardSegment';
 import { List } from '../common/List';
 import { NoResults } from '../common/NoResults';
-import { SearchField } from '../common/SearchField';
 
-interface ClientSearchProps {
-  search: SearchState;
+interface ClientListProps {
+  query: string;
+  onQueryChange: (query: string) => void;
+  /** Must keep its reference, so that a keystroke does not wait for the rows. */
   renderClient: (client: Client) => ReactNode;
   header?: ReactElement;
   hasAddButton?: boolean;
-  autoFocus?: boolean;
 }
 
-export const ClientSearch = ({
-  search: { query, deferredQuery, setQuery, clearQuery },
-  renderClient,
-  header,
-  hasAddButton,
-  autoFocus,
-}: ClientSearchProps): ReactNode => {
-  const clients = useAppState(state => state.data.clients);
-  const matches = useMemo(
-    () => searchClients(clients, deferredQuery),
-    [clients, deferredQuery],
-  );
+/** Lists the clients that match `query`. */
+export const ClientList = memo(
+  ({
+    query,
+    onQueryChange,
+    renderClient,
+    header,
+    hasAddButton,
+  }: ClientListProps): ReactNode => {
+    const clients = useAppState(state => state.data.clients);
+    const matches = searchClients(clients, query);
 
-  return (
-    <>
-      <SearchField
-        label={clientMessages.search}
-        value={query}
-        onChange={setQuery}
-        autoFocus={autoFocus}
-      />
+    // The key scrolls back to the first match when the query changes.
+    return (
       <List
+        key={query}
         data={matches}
         hasAddButton={hasAddButton}
         contentContainerStyle={styles.content}
         ListHeaderComponent={header}
         ListHeaderComponentStyle={styles.header}
         ListEmptyComponent={
-          <NoResults query={deferredQuery} onClear={clearQuery} />
+          <NoResults query={query} onClear={() => onQueryChange('')} />
         }
         renderItem={({ item, index }) => (
           <CardSegment
@@ -58,9 +50,9 @@ export const ClientSearch = ({
           </CardSegment>
         )}
       />
-    </>
-  );
-};
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   content: { paddingTop: spacing.controlGap },
