@@ -29,10 +29,10 @@ export const ClientList = memo(
     const clients = useAppState(state => state.data.clients);
     const matches = searchClients(clients, query);
 
-    // The key scrolls back to the first match when the query changes.
+    // The key scrolls back to the top when the first match changes.
     return (
       <List
-        key={query}
+        key={matches[0]?.id}
         data={matches}
         hasAddButton={hasAddButton}
         contentContainerStyle={styles.content}

@@ -16,6 +16,9 @@ import { TextCard } from '../common/TextCard';
 import { ClientAvatar } from './ClientAvatar';
 import { NoShowChip } from './NoShowChip';
 
+/** A longer name takes the smaller heading size. */
+const MAX_TITLE_LENGTH = 18;
+
 interface ClientSummaryProps {
   client: Client;
 }
@@ -31,7 +34,12 @@ export const ClientSummary = ({ client }: ClientSummaryProps): ReactNode => {
       <View style={styles.heading}>
         <ClientAvatar name={client.name} size="large" />
         <View style={styles.texts}>
-          <AppText role="heading" variant="screenTitle">
+          <AppText
+            role="heading"
+            variant={
+              client.name.length > MAX_TITLE_LENGTH ? 'headline' : 'screenTitle'
+            }
+          >
             {client.name}
           </AppText>
           <AppText color="textSecondary">

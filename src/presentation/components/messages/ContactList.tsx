@@ -13,7 +13,7 @@ import { contentStyles } from '../common/ScrollContent';
 import { Section } from '../common/Section';
 import { ContactCard } from './ContactCard';
 
-const DOUBLE_TAP_TIMEOUT_MS = 400;
+const DOUBLE_TAP_TIMEOUT_MS = 300;
 
 interface ContactListProps
   extends Omit<ListProps<Appointment>, 'data' | 'renderItem'> {
@@ -27,17 +27,13 @@ export const ContactList = ({
 }: ContactListProps): ReactNode => {
   const { clock } = useServices();
   const setContactStatus = useSetContactStatus();
-  const lastMarkRef = useRef({ appointmentId: '', timeMs: 0 });
+  const lastMarkTimeRef = useRef(0);
 
-  // A marked card moves to another section, so the second tap of a double tap can hit the next card.
+  // A marked card moves to another section, so the second tap of a double tap can hit a different button.
   const handleMark = (appointmentId: string, status: ContactStatus): void => {
     const timeMs = Date.parse(clock.getNow());
-    const lastMark = lastMarkRef.current;
-    if (
-      appointmentId === lastMark.appointmentId ||
-      Math.abs(timeMs - lastMark.timeMs) > DOUBLE_TAP_TIMEOUT_MS
-    ) {
-      lastMarkRef.current = { appointmentId, timeMs };
+    if (Math.abs(timeMs - lastMarkTimeRef.current) > DOUBLE_TAP_TIMEOUT_MS) {
+      lastMarkTimeRef.current = timeMs;
       void setContactStatus(appointmentId, status);
     }
   };

@@ -17,6 +17,7 @@ export const RecipientCard = ({ clientId }: RecipientCardProps): ReactNode => {
           leading={<ClientAvatar name={client.name} />}
           title={client.name}
           subtitle={client.contactNote}
+          subtitleLineCount={3}
         />
       </Card>
     )
