@@ -6,14 +6,12 @@ import { storeImage, type ImageStorageServices } from './storeImage';
 /** Room for the largest PNG, its thumbnail and the database write. */
 const MIN_FREE_BYTE_COUNT = 32 * 1024 ** 2;
 
-export type ImportProblem = 'unreadable' | 'diskFull' | 'limitReached';
-
 export interface ImportProgress {
   storedCount: number;
   totalCount: number;
 }
 
-export interface ImportOptions {
+interface ImportOptions {
   maxCount?: number;
   /** Aborting skips the files that have not been started. */
   signal?: AbortSignal;
@@ -22,8 +20,9 @@ export interface ImportOptions {
 
 export interface ImportResult {
   images: StoredImage[];
-  /** Why some files are not in `images`. */
-  problems: Set<ImportProblem>;
+  unreadableCount: number;
+  /** Why the last files were not tried. */
+  stopReason?: 'aborted' | 'limitReached' | 'diskFull';
 }
 
 interface ImportServices extends ImageStorageServices {
@@ -31,39 +30,45 @@ interface ImportServices extends ImageStorageServices {
   logger: Logger;
 }
 
-/** Stores the picked `files` in order, then deletes them. Never rejects: a file that fails is skipped. */
-export async function importImages(
+async function storeFiles(
   services: ImportServices,
   files: ImageFile[],
-  { maxCount = files.length, signal, onProgress }: ImportOptions = {},
+  { maxCount = files.length, signal, onProgress }: ImportOptions,
 ): Promise<ImportResult> {
-  const { fileStore, imagePicker, logger } = services;
-  const images: StoredImage[] = [];
-  const problems = new Set<ImportProblem>();
   const totalCount = Math.min(files.length, maxCount);
+  const images: StoredImage[] = [];
+  let unreadableCount = 0;
 
   for (const file of files) {
     if (signal?.aborted) {
-      break;
+      return { images, unreadableCount, stopReason: 'aborted' };
     }
     if (images.length >= maxCount) {
-      problems.add('limitReached');
-      break;
+      return { images, unreadableCount, stopReason: 'limitReached' };
     }
     onProgress?.({ storedCount: images.length, totalCount });
     try {
       // Checked in advance, because the iOS resizer crashes on a full disk.
-      if ((await fileStore.getFreeByteCount()) < MIN_FREE_BYTE_COUNT) {
-        problems.add('diskFull');
-        break;
+      if ((await services.fileStore.getFreeByteCount()) < MIN_FREE_BYTE_COUNT) {
+        return { images, unreadableCount, stopReason: 'diskFull' };
       }
       images.push(await storeImage(services, file));
     } catch (error) {
-      logger.logError(error);
-      problems.add('unreadable');
+      services.logger.logError(error);
+      unreadableCount += 1;
     }
   }
+  return { images, unreadableCount };
+}
 
+/** Stores the picked `files` in order, then deletes them. Never rejects: a file that fails is skipped. */
+export async function importImages(
+  services: ImportServices,
+  files: ImageFile[],
+  options: ImportOptions,
+): Promise<ImportResult> {
+  const { imagePicker, logger } = services;
+  const result = await storeFiles(services, files, options);
   await imagePicker.deletePickedFiles(files).catch(logger.logError);
-  return { images, problems };
+  return result;
 }

@@ -73,7 +73,7 @@ export function useImageImport({
     files: ImageFile[],
     signal: AbortSignal,
   ): Promise<void> {
-    const { images, problems } = await importImages(services, files, {
+    const result = await importImages(services, files, {
       maxCount: remainingCount,
       signal,
       onProgress: setProgress,
@@ -81,16 +81,17 @@ export function useImageImport({
     if (!signal.aborted) {
       onClose();
     }
+    const { images, unreadableCount, stopReason } = result;
     const isDiscarded = images.length > 0 && !(await addWithRetry(images));
     if (!isDiscarded && images.length < files.length) {
-      const summary = imageMessages.formatPartialImport({
-        addedCount: images.length,
-        pickedCount: files.length,
-        problems,
-        maxCount: limit?.maxCount,
-      });
-      const hasFailure = problems.has('unreadable') || problems.has('diskFull');
-      showNotice(summary, hasFailure ? 'error' : 'info');
+      showNotice(
+        imageMessages.formatPartialImport(
+          result,
+          files.length,
+          limit?.maxCount,
+        ),
+        unreadableCount > 0 || stopReason === 'diskFull' ? 'error' : 'info',
+      );
     }
   }
 

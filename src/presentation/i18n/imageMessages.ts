@@ -1,35 +1,24 @@
-import type { ImportProblem } from '../../data/files/importImages';
+import type { ImportResult } from '../../data/files/importImages';
 import { commonMessages } from './commonMessages';
 import { formatCount } from './textFormats';
 
-interface PartialImport {
-  addedCount: number;
-  pickedCount: number;
-  problems: Set<ImportProblem>;
-  maxCount?: number;
-}
-
-function formatPartialImport({
-  addedCount,
-  pickedCount,
-  problems,
-  maxCount,
-}: PartialImport): string {
-  const causes: Record<ImportProblem, string> = {
-    unreadable:
-      pickedCount - addedCount === 1
-        ? 'One file couldn’t be read.'
-        : 'Some files couldn’t be read.',
-    diskFull: 'Your phone is out of storage. Free some space, then try again.',
-    limitReached: `The limit is ${maxCount}.`,
-  };
-  const outcome =
-    addedCount === 0
+function formatPartialImport(
+  { images, unreadableCount, stopReason }: ImportResult,
+  pickedCount: number,
+  maxCount?: number,
+): string {
+  return [
+    images.length === 0
       ? 'Nothing was added.'
-      : `Added ${addedCount} of ${pickedCount} images.`;
-  return [outcome, ...Array.from(problems, problem => causes[problem])].join(
-    ' ',
-  );
+      : `Added ${images.length} of ${pickedCount} images.`,
+    unreadableCount === 1 && 'One file couldn’t be read.',
+    unreadableCount > 1 && `${unreadableCount} files couldn’t be read.`,
+    stopReason === 'limitReached' && `The limit is ${maxCount}.`,
+    stopReason === 'diskFull' &&
+      'Your phone is out of storage. Free some space, then try again.',
+  ]
+    .filter(Boolean)
+    .join(' ');
 }
 
 export const imageMessages = {

@@ -1,19 +1,14 @@
-import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { StoredImage } from '../../../domain/entities/image';
 import { useDraftImageCleanup } from '../../hooks/useDraftImageCleanup';
 import type { FieldBinding } from '../../hooks/useEditorForm';
 import { galleryMessages } from '../../i18n/galleryMessages';
-import { colors, spacing } from '../../theme';
 import { Field } from '../common/Field';
-import { Icon } from '../common/Icon';
-import { Touchable } from '../common/Touchable';
 import { AddImagesSheet } from '../images/AddImagesSheet';
 import { AddImageTile } from '../images/AddImageTile';
+import { RemovableTile } from '../images/RemovableTile';
 import { StoredImageView } from '../images/StoredImageView';
-
-const TILE_SIZE = 81;
 
 export const NewPhotosField = ({
   value: images,
@@ -35,25 +30,17 @@ export const NewPhotosField = ({
     >
       <View style={styles.tiles}>
         {images.map((image, index) => (
-          <StoredImageView
+          <RemovableTile
             key={image.fileUri}
-            image={image}
-            style={styles.tile}
+            removeLabel={editor.formatRemovePhoto(index + 1)}
+            onRemove={() => onChange(images.filter(other => other !== image))}
           >
-            <Touchable
-              label={editor.formatRemovePhoto(index + 1)}
-              onPress={() => onChange(images.filter(other => other !== image))}
-              style={styles.removeButton}
-            >
-              <View style={styles.removeBadge}>
-                <Icon icon={X} color="textPrimary" size={14} />
-              </View>
-            </Touchable>
-          </StoredImageView>
+            <StoredImageView image={image} style={styles.tile} />
+          </RemovableTile>
         ))}
         <AddImageTile
           label={addPhoto}
-          size={TILE_SIZE}
+          style={styles.tile}
           onPress={() => setIsAdding(true)}
         />
       </View>
@@ -69,14 +56,11 @@ export const NewPhotosField = ({
 };
 
 const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.controlGap },
-  tile: { width: TILE_SIZE, height: TILE_SIZE },
-  removeButton: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
+  tiles: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'flex-end',
-    padding: 4,
+    gap: 4,
   },
-  removeBadge: { padding: 5, borderRadius: 12, backgroundColor: colors.scrim },
+  tile: { width: 76, height: 76 },
 });

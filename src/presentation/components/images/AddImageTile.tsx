@@ -1,25 +1,26 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, radii } from '../../theme';
 import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
 
 interface AddImageTileProps {
   label: string;
-  size: number;
+  /** Must give the tile its size. */
+  style: StyleProp<ViewStyle>;
   onPress: () => void;
 }
 
 export const AddImageTile = ({
   label,
-  size,
+  style,
   onPress,
 }: AddImageTileProps): ReactNode => (
   <Touchable
     label={label}
     onPress={() => onPress()}
-    style={[styles.tile, { width: size, height: size }]}
+    style={[styles.tile, style]}
   >
     <Icon icon={Plus} />
   </Touchable>
