@@ -40,6 +40,20 @@ async function dragHorizontally(page, startX, endX, y) {
   await page.mouse.up();
 }
 
+async function spreadFingers(page, x, y) {
+  const session = await page.context().newCDPSession(page);
+  const dispatchTouches = (type, offsets) =>
+    session.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: offsets.map((offset, id) => ({ id, x: x + offset, y })),
+    });
+  await dispatchTouches('touchStart', [-20, 20]);
+  for (let offset = 30; offset <= 160; offset += 10) {
+    await dispatchTouches('touchMove', [-offset, offset]);
+  }
+  await dispatchTouches('touchEnd', []);
+}
+
 function getPixelSize(image) {
   return image.evaluate(({ naturalWidth, naturalHeight }) => [
     naturalWidth,
@@ -50,6 +64,10 @@ function getPixelSize(image) {
 /** The test id is the zoom library's. */
 function getViewerImage(page) {
   return page.getByTestId('child-0').locator('img');
+}
+
+async function getViewerImageWidth(page) {
+  return (await getViewerImage(page).boundingBox()).width;
 }
 
 test('a photo keeps its day and its thumbnail after a reload', async ({
@@ -123,9 +141,13 @@ test.describe('viewer', () => {
   test('zooms by double tap', async ({ page }) => {
     await page.mouse.dblclick(195, 400, { delay: 20 });
 
-    await expect
-      .poll(async () => (await getViewerImage(page).boundingBox()).width)
-      .toBeGreaterThan(780);
+    await expect.poll(() => getViewerImageWidth(page)).toBeGreaterThan(780);
+  });
+
+  test('zooms by pinch', async ({ page }) => {
+    await spreadFingers(page, 195, 400);
+
+    await expect.poll(() => getViewerImageWidth(page)).toBeGreaterThan(780);
   });
 });
 

@@ -131,7 +131,6 @@ test('adding images: denied sources', async ({ page }) => {
   await openGallery(page, 'seed=client&photos=denied&camera=denied');
   await openFirstPiece(page);
   await pressButton(page, 'Add photo');
-  await captureScreen(page, 'add-images');
   await pressButton(page, 'Choose from library');
   await captureScreen(page, 'add-images-photos-denied');
   await pressButton(page, 'Take a photo');
@@ -142,10 +141,20 @@ test('adding images: progress and failed save', async ({ page }) => {
   await openGallery(page, 'seed=client&storage=failing');
   await openFirstPiece(page);
   await pressButton(page, 'Add photo');
+  await captureScreen(page, 'add-images');
   const file = await createImageFile(page, 3000, 4000);
   await chooseLibraryFiles(page, Array(30).fill(file));
   await page.getByText(/^Adding image [3-9] of 30/).waitFor();
   await captureScreen(page, 'add-images-progress');
   await page.getByRole('alertdialog').waitFor({ timeout: 120_000 });
   await captureScreen(page, 'add-images-failed-save');
+});
+
+test('a session that continues a piece', async ({ page }) => {
+  await openPreview(page, 'seed=client');
+  await pressButton(page, /^Moon touch-up/);
+  await captureScreen(page, 'session-linked-piece');
+  await pressMenuItem(page, 'Edit');
+  await pressButton(page, /^Continues a tattoo, /);
+  await captureScreen(page, 'session-editor-continued-piece');
 });

@@ -1,6 +1,7 @@
 import {
   createAppointment,
   createClient,
+  createPhoto,
   createPiece,
 } from '../../../test/factories';
 import { searchPieces, sortByLatestSession } from './pieceQueries';
@@ -20,22 +21,24 @@ function getIds(records) {
   return records.map(record => record.id);
 }
 
-test('sorts the latest session first and an undated piece last', () => {
-  expect(getIds(sortByLatestSession(pieces, []))).toEqual([
-    'fern',
-    'moon',
-    'koi',
-  ]);
+function getSortedIds({ appointments = [], photos = [] }) {
+  return getIds(sortByLatestSession(pieces, { appointments, photos }));
+}
+
+test('sorts a piece without any date first, then by latest session', () => {
+  expect(getSortedIds({})).toEqual(['koi', 'fern', 'moon']);
+});
+
+test('sorts a piece without a session by its latest photo', () => {
+  const photos = [createPhoto({ pieceId: 'koi', takenAt: '2026-09-01' })];
+
+  expect(getSortedIds({ photos })).toEqual(['fern', 'koi', 'moon']);
 });
 
 test('a done follow-up session moves its piece forward', () => {
-  const touchUp = createAppointment({ pieceId: 'moon', status: 'done' });
+  const appointments = [createAppointment({ pieceId: 'moon', status: 'done' })];
 
-  expect(getIds(sortByLatestSession(pieces, [touchUp]))).toEqual([
-    'moon',
-    'fern',
-    'koi',
-  ]);
+  expect(getSortedIds({ appointments })).toEqual(['koi', 'moon', 'fern']);
 });
 
 test.each([

@@ -2,6 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import {
   importImages,
   type ImportProgress,
+  type ImportResult,
 } from '../../data/files/importImages';
 import type { StoredImage } from '../../domain/entities/image';
 import type {
@@ -16,11 +17,19 @@ import { useActions, useServices } from '../store/storeContext';
 import { useDialog } from './useDialog';
 import { useRunAction } from './useRunAction';
 
+/** Retry is the cancel choice, so that Android's back button cannot discard a camera photo. */
+const DISCARD_CONFIRMATION = {
+  ...imageMessages.saveFailure,
+  isDestructive: true,
+};
+
 export interface ImageImportOptions {
   /** How many images the owner may have in total, and how many it has now. */
   limit?: { maxCount: number; currentCount: number };
   /** Receives at least one image. After a rejection, the user chooses between a retry and deleting the files. */
   onAdd: (images: StoredImage[]) => Promise<void> | void;
+  /** The notice for an import in which every picked image was added; none by default. */
+  formatAddedNotice?: (count: number) => string;
   onClose: () => void;
 }
 
@@ -41,6 +50,7 @@ interface ImageImport {
 export function useImageImport({
   limit,
   onAdd,
+  formatAddedNotice,
   onClose,
 }: ImageImportOptions): ImageImport {
   const services = useServices();
@@ -64,9 +74,21 @@ export function useImageImport({
       } catch (error) {
         services.logger.logError(error);
       }
-    } while (await askConfirmation(imageMessages.saveFailure));
+    } while (!(await askConfirmation(DISCARD_CONFIRMATION)));
     await deleteUnsavedImages(images);
     return false;
+  }
+
+  function showResult(result: ImportResult, pickedCount: number): void {
+    const { images, unreadableCount, stopReason } = result;
+    if (images.length < pickedCount) {
+      showNotice(
+        imageMessages.formatPartialImport(result, pickedCount, limit?.maxCount),
+        unreadableCount > 0 || stopReason === 'diskFull' ? 'error' : 'info',
+      );
+    } else if (formatAddedNotice) {
+      showNotice(formatAddedNotice(images.length));
+    }
   }
 
   async function importFiles(
@@ -81,17 +103,8 @@ export function useImageImport({
     if (!signal.aborted) {
       onClose();
     }
-    const { images, unreadableCount, stopReason } = result;
-    const isDiscarded = images.length > 0 && !(await addWithRetry(images));
-    if (!isDiscarded && images.length < files.length) {
-      showNotice(
-        imageMessages.formatPartialImport(
-          result,
-          files.length,
-          limit?.maxCount,
-        ),
-        unreadableCount > 0 || stopReason === 'diskFull' ? 'error' : 'info',
-      );
+    if (result.images.length === 0 || (await addWithRetry(result.images))) {
+      showResult(result, files.length);
     }
   }
 

@@ -47,9 +47,9 @@ export const imageMessages = {
   saveFailure: {
     title: 'Couldn’t save',
     message:
-      'Check that your phone has free space, then try again. Until then, what you added is kept here.',
-    confirmLabel: commonMessages.retry,
-    cancelLabel: commonMessages.discard.confirmLabel,
+      'Check that your phone has free space, then retry. Or discard what you just added.',
+    confirmLabel: commonMessages.discard.confirmLabel,
+    cancelLabel: commonMessages.retry,
   },
   missing: 'Image missing',
   share: 'Share',

@@ -3,7 +3,6 @@ import type { StoredImage } from '../../../domain/entities/image';
 import { galleryMessages } from '../../i18n/galleryMessages';
 import { createGalleryActions } from '../../store/galleryActions';
 import { useActions } from '../../store/storeContext';
-import { showNotice } from '../common/Notice';
 import { AddImagesSheet } from '../images/AddImagesSheet';
 
 interface AddPhotosSheetProps {
@@ -25,9 +24,15 @@ export const AddPhotosSheet = ({
 
   const handleAdd = async (images: StoredImage[]): Promise<void> => {
     const photoIds = await addPhotos(pieceId, images);
-    showNotice(galleryMessages.formatPhotosAdded(photoIds.length));
     onAdded?.(photoIds);
   };
 
-  return <AddImagesSheet title={title} onAdd={handleAdd} onClose={onClose} />;
+  return (
+    <AddImagesSheet
+      title={title}
+      formatAddedNotice={galleryMessages.formatPhotosAdded}
+      onAdd={handleAdd}
+      onClose={onClose}
+    />
+  );
 };

@@ -23,6 +23,7 @@ export const ContinuedPieceSheet = ({
   onClose,
 }: ContinuedPieceSheetProps): ReactNode => {
   const appointments = useAppState(state => state.data.appointments);
+  const photos = useAppState(state => state.data.photos);
   const { label, none } = galleryMessages.continuedPiece;
   return (
     <Sheet title={label} onClose={onClose}>
@@ -34,7 +35,7 @@ export const ContinuedPieceSheet = ({
         />
       </RowGroup>
       <PagedRows
-        items={sortByLatestSession(pieces, appointments)}
+        items={sortByLatestSession(pieces, { appointments, photos })}
         renderRow={piece => (
           <PieceRow
             key={piece.id}

@@ -1,3 +1,4 @@
+import Camera from 'lucide-react-native/icons/camera';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { StoredImage } from '../../../domain/entities/image';
@@ -5,6 +6,7 @@ import { useDraftImageCleanup } from '../../hooks/useDraftImageCleanup';
 import type { FieldBinding } from '../../hooks/useEditorForm';
 import { galleryMessages } from '../../i18n/galleryMessages';
 import { Field } from '../common/Field';
+import { Icon } from '../common/Icon';
 import { AddImagesSheet } from '../images/AddImagesSheet';
 import { AddImageTile } from '../images/AddImageTile';
 import { RemovableTile } from '../images/RemovableTile';
@@ -42,7 +44,9 @@ export const NewPhotosField = ({
           label={addPhoto}
           style={styles.tile}
           onPress={() => setIsAdding(true)}
-        />
+        >
+          <Icon icon={Camera} size={24} />
+        </AddImageTile>
       </View>
       {isAdding && (
         <AddImagesSheet

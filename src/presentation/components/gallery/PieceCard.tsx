@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Camera from 'lucide-react-native/icons/camera';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { TattooPiece } from '../../../domain/entities/gallery';
@@ -13,14 +14,10 @@ import { galleryMessages } from '../../i18n/galleryMessages';
 import { useAppState } from '../../store/storeContext';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
-import { Illustration } from '../common/Illustration';
+import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
 import { ImageBadge } from '../images/ImageBadge';
 import { StoredImageView } from '../images/StoredImageView';
-
-const COVER_PLACEHOLDER = (
-  <Illustration name="mountain" size={96} color="controlOutline" />
-);
 
 interface PieceCardProps {
   piece: TattooPiece;
@@ -52,7 +49,7 @@ export const PieceCard = memo(({ piece }: PieceCardProps): ReactNode => {
       >
         <StoredImageView
           image={cover}
-          placeholder={COVER_PLACEHOLDER}
+          placeholder={<Icon icon={Camera} color="textPlaceholder" size={32} />}
           style={styles.cover}
         >
           <ImageBadge label={status} />

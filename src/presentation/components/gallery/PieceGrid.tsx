@@ -44,12 +44,13 @@ export const PieceGrid = ({
 }: PieceGridProps): ReactNode => {
   const pieces = useAppState(state => state.data.pieces);
   const appointments = useAppState(state => state.data.appointments);
+  const photos = useAppState(state => state.data.photos);
   const clients = useAppState(state => state.data.clients);
   const [filter, setFilter] = useState<PieceFilter>('all');
 
   const sortedPieces = useMemo(
-    () => sortByLatestSession(pieces, appointments),
-    [appointments, pieces],
+    () => sortByLatestSession(pieces, { appointments, photos }),
+    [appointments, photos, pieces],
   );
   const matchingPieces = useMemo(
     () => searchPieces(filterPieces(sortedPieces, filter), clients, query),
@@ -71,6 +72,8 @@ export const PieceGrid = ({
 
   return (
     <List
+      // The key scrolls back to the top when a search starts or ends.
+      key={query === '' ? 'pieces' : 'results'}
       data={matchingPieces}
       renderItem={renderPiece}
       numColumns={2}

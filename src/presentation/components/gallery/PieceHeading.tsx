@@ -3,9 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import type { TattooPiece } from '../../../domain/entities/gallery';
 import { isHealed } from '../../../domain/gallery/pieceQueries';
 import { useSessionDates } from '../../hooks/useSessionDates';
-import { formatDateWithYear } from '../../i18n/dateFormats';
+import { formatDate } from '../../i18n/dateFormats';
 import { galleryMessages } from '../../i18n/galleryMessages';
 import { joinDetails } from '../../i18n/textFormats';
+import { useAppState } from '../../store/storeContext';
 import { spacing } from '../../theme';
 import { AppText } from '../common/AppText';
 import { StatusChip } from '../common/StatusChip';
@@ -15,6 +16,7 @@ interface PieceHeadingProps {
 }
 
 export const PieceHeading = ({ piece }: PieceHeadingProps): ReactNode => {
+  const today = useAppState(state => state.today);
   const sessionDates = useSessionDates(piece.id);
   const latestDate = sessionDates.at(-1);
   const details = joinDetails(
@@ -22,7 +24,7 @@ export const PieceHeading = ({ piece }: PieceHeadingProps): ReactNode => {
     latestDate &&
       galleryMessages.detail.formatSessions(
         sessionDates.length,
-        formatDateWithYear(latestDate, 'medium'),
+        formatDate(latestDate, 'medium', today),
       ),
   );
   return (
@@ -41,7 +43,7 @@ export const PieceHeading = ({ piece }: PieceHeadingProps): ReactNode => {
 };
 
 const styles = StyleSheet.create({
-  heading: { gap: 2 },
+  heading: { gap: 4 },
   titleRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -50,5 +52,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.cardGap,
     rowGap: 4,
   },
-  title: { flexShrink: 1 },
+  title: { maxWidth: '100%' },
 });

@@ -1,8 +1,6 @@
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, radii } from '../../theme';
-import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
 
 interface AddImageTileProps {
@@ -10,19 +8,21 @@ interface AddImageTileProps {
   /** Must give the tile its size. */
   style: StyleProp<ViewStyle>;
   onPress: () => void;
+  children: ReactNode;
 }
 
 export const AddImageTile = ({
   label,
   style,
   onPress,
+  children,
 }: AddImageTileProps): ReactNode => (
   <Touchable
     label={label}
     onPress={() => onPress()}
     style={[styles.tile, style]}
   >
-    <Icon icon={Plus} />
+    {children}
   </Touchable>
 );
 

@@ -19,7 +19,11 @@ import {
   restartApp,
 } from '../../../../test/renderApp';
 
-const HEALED_PIECE = createPiece({ title: 'Crescent', healedAt: NOW });
+const HEALED_PIECE = createPiece({
+  title: 'Crescent',
+  sessionDate: '2026-11-01',
+  healedAt: NOW,
+});
 
 async function openGallery(data) {
   await renderApp({ data });

@@ -72,6 +72,24 @@ test('editing in the client role keeps the links that it does not show', async (
   ]);
 });
 
+test('an artist links the piece to a client', async () => {
+  const services = await openPiece({
+    data: {
+      settings: { role: 'artist' },
+      clients: [createClient({ id: 'client' })],
+    },
+  });
+
+  await pressMenuItem('Edit');
+  await pressButton(/^Client, /);
+  await pressControl('radio', /^Test Client/);
+  await pressButton('Save');
+
+  expect((await readStoredData(services)).pieces).toEqual([
+    { ...PIECE, clientId: 'client' },
+  ]);
+});
+
 test('removes the session date', async () => {
   const services = await openPiece();
 
