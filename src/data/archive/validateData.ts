@@ -8,8 +8,9 @@ import {
   processItems,
   type TaskOptions,
 } from '../../domain/common/longTasks';
-import type { Identified } from '../../domain/common/records';
+import { findById, type Identified } from '../../domain/common/records';
 import { EMPTY_APP_DATA, type AppData } from '../../domain/entities/appData';
+import { TEMPLATES } from '../content/templates';
 import { getReferencedFileNames } from '../files/imageFiles';
 import type { VersionedData } from '../storage/migrations';
 import { ArchiveError, type DataSection } from './archiveError';
@@ -61,6 +62,17 @@ function assertSafeImageNames(data: AppData): void {
   }
 }
 
+/** A release can add a template without changing the format version. */
+function assertKnownTemplates({ plans }: AppData): void {
+  const plan = plans.find(({ templateId }) => !findById(TEMPLATES, templateId));
+  if (plan) {
+    throw new ArchiveError(
+      'newerFormat',
+      `Unknown templateId ${plan.templateId}`,
+    );
+  }
+}
+
 /** Checks every field of every record. The result has no reminders, because those are rebuilt. */
 export async function validateData(
   versionedData: VersionedData,
@@ -88,5 +100,6 @@ export async function validateData(
     data = { ...data, [name]: records };
   }
   assertSafeImageNames(data);
+  assertKnownTemplates(data);
   return data;
 }

@@ -1,0 +1,17 @@
+import { openTab, pressButton } from './preview';
+
+/** Starts and ends in the tabs, and returns the path of the downloaded archive. */
+export async function exportBackup(page) {
+  await openTab(page, 'Settings');
+  await pressButton(page, /^Export backup, /);
+  const download = page.waitForEvent('download');
+  await pressButton(page, 'Save file');
+  await pressButton(page, 'Done');
+  return (await download).path();
+}
+
+export async function pickBackup(page, buttonName, file) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, buttonName);
+  await (await fileChooser).setFiles(file);
+}
