@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import { getControl } from './preview';
 
 export const UNREADABLE_FILE = {
@@ -39,9 +40,12 @@ export async function createImageFile(page, width = 900, height = 1200) {
 
 /** In the open source sheet, picks `files` from the library. */
 export async function chooseLibraryFiles(page, files) {
+  const libraryButton = getControl(page, 'button', 'Choose from library');
+  // An earlier click would scroll the sheet's container while the sheet is still opening.
+  await expect(libraryButton).toBeInViewport({ ratio: 1 });
   const [fileChooser] = await Promise.all([
     page.waitForEvent('filechooser'),
-    getControl(page, 'button', 'Choose from library').click(),
+    libraryButton.click(),
   ]);
   await fileChooser.setFiles(files);
 }

@@ -131,6 +131,7 @@ test('adding images: denied sources', async ({ page }) => {
   await openGallery(page, 'seed=client&photos=denied&camera=denied');
   await openFirstPiece(page);
   await pressButton(page, 'Add photo');
+  await captureScreen(page, 'add-images');
   await pressButton(page, 'Choose from library');
   await captureScreen(page, 'add-images-photos-denied');
   await pressButton(page, 'Take a photo');
@@ -141,7 +142,6 @@ test('adding images: progress and failed save', async ({ page }) => {
   await openGallery(page, 'seed=client&storage=failing');
   await openFirstPiece(page);
   await pressButton(page, 'Add photo');
-  await captureScreen(page, 'add-images');
   const file = await createImageFile(page, 3000, 4000);
   await chooseLibraryFiles(page, Array(30).fill(file));
   await page.getByText(/^Adding image [3-9] of 30/).waitFor();
