@@ -41,7 +41,7 @@ test('export, delete all and restore bring back records, images and reminders', 
   const archivePath = await exportBackup(page);
   const fireTimes = await getFireTimes(page);
   await pressButton(page, /^Delete all data/);
-  await typeText(page, 'Type DELETE to confirm', 'DELETE');
+  await typeText(page, 'Type “DELETE” to confirm', 'DELETE');
   await pressButton(page, 'Delete everything');
   await expect.poll(() => getFireTimes(page)).toEqual([]);
 

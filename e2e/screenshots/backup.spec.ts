@@ -43,6 +43,15 @@ test('export by sharing', async ({ page }) => {
   await captureScreen(page, 'backup-rows');
 });
 
+test('export failure', async ({ page }) => {
+  await openPreview(page, 'seed=client');
+  await openTab(page, 'Settings');
+  // Makes writing data.json fail.
+  await page.evaluate(() => delete window.TextEncoder);
+  await pressButton(page, /^Export backup/);
+  await captureScreen(page, 'backup-export-failed');
+});
+
 test('restore', async ({ page }) => {
   await openPreview(page, 'seed=artist');
   await pickBackup(page, /^Import backup/, await exportBackup(page));
@@ -82,7 +91,7 @@ test('delete all data', async ({ page }) => {
   await captureScreen(page, 'backup-delete');
   await pressButton(page, 'Delete everything');
   await captureScreen(page, 'backup-delete-invalid');
-  await typeText(page, 'Type DELETE to confirm', 'DELETE');
+  await typeText(page, 'Type “DELETE” to confirm', 'DELETE');
   await pressButton(page, 'Delete everything');
   await captureScreen(page, 'backup-delete-failed');
 });

@@ -8,7 +8,7 @@ import { renderApp } from '../renderApp';
 async function deleteAllData() {
   await openTab('Settings');
   await pressButton(/^Delete all data/);
-  await typeText('Type DELETE to confirm', 'DELETE');
+  await typeText('Type “DELETE” to confirm', 'DELETE');
   await pressButton('Delete everything');
 }
 
@@ -39,6 +39,7 @@ test.each([
   ['Appointments', 'No sessions yet'],
   ['Clients', 'No clients yet'],
   ['Ideas', 'No ideas yet'],
+  ['Aftercare', 'Nothing healing right now'],
   ['Gallery', 'No tattoos yet'],
 ])('check 12: after deleting all data, %s is empty', async (tabName, title) => {
   await renderApp({ data: V1_DATA });

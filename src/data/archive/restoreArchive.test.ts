@@ -1,7 +1,12 @@
+import { createArtistSeed } from '../../../dev/seeds/artistSeed';
+import { createClientSeed } from '../../../dev/seeds/clientSeed';
+import { lengthenTexts } from '../../../dev/seeds/longestTexts';
 import {
   createArchive,
   createArchiveFiles,
+  exportBytes,
   listImageFiles,
+  readStoredRecords,
   restoreBytes,
   zipFiles,
 } from '../../../test/archives';
@@ -21,6 +26,22 @@ async function restoreOver(data, bytes) {
       services.fileStore.readText(getImagePath(services.fileStore, name)),
   };
 }
+
+test.each([
+  ['client', createClientSeed],
+  ['artist', createArtistSeed],
+])(
+  'restores the %s sample data with its longest texts',
+  async (_role, createSeed) => {
+    const source = await launchStore({ data: lengthenTexts(createSeed()) });
+
+    const { services } = await restoreOver({}, await exportBytes(source));
+
+    expect(await readStoredRecords(services)).toEqual(
+      await readStoredRecords(source.services),
+    );
+  },
+);
 
 test('replaces the pending reminders with those of the archive', async () => {
   const appointments = [

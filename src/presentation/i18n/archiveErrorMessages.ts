@@ -14,8 +14,7 @@ const ENTRY_LIMIT = formatCount(MAX_ENTRY_COUNT, 'file');
 const DATA_LIMIT = formatFileSize(MAX_DATA_BYTE_COUNT);
 
 const PROBLEM_MESSAGES: Record<ArchiveProblem, string> = {
-  notZip:
-    'It isn’t a zip file, or it is incomplete. A backup’s name starts with “stipple-backup”.',
+  notZip: 'It isn’t a zip file, or it wasn’t fully downloaded.',
   notBackup: 'This zip file doesn’t contain a Stipple backup.',
   severalBackups:
     'This zip file contains more than one backup. Zip just the one you want.',
@@ -51,6 +50,6 @@ export function formatArchiveError(error: unknown): string {
     return 'Check that your phone has free space, then try again.';
   }
   return error.section
-    ? `The list of ${SECTION_NAMES[error.section]} in it is damaged.`
+    ? `Its record of your ${SECTION_NAMES[error.section]} is damaged.`
     : PROBLEM_MESSAGES[error.problem];
 }

@@ -19,8 +19,7 @@ export const backupMessages = {
   formatMissingImages: (count: number): string =>
     `${formatCount(count, 'image is', 'images are')} missing`,
   missingImagesHint: 'Everything else is in the backup and can be restored.',
-  summary: {
-    label: 'Stipple backup',
+  statistics: {
     sessions: 'Sessions',
     clients: 'Clients',
     ideas: 'Ideas',
@@ -32,6 +31,7 @@ export const backupMessages = {
     title: 'Export backup',
     preparing: 'Preparing your backup',
     failed: 'Your backup couldn’t be prepared',
+    summaryLabel: 'Ready to save',
     storageAdvice: {
       title: 'Keep it off this phone',
       subtitle: 'A copy on a computer or a drive survives a lost phone.',
@@ -68,6 +68,7 @@ export const backupMessages = {
     refused: 'This file can’t be restored',
     unchanged: 'Nothing on this phone was changed.',
     chooseAnother: 'Choose another file',
+    summaryLabel: 'Backup from',
     replacement: {
       title: 'Replaces what is here',
       subtitle: 'Records, images and settings on this phone are not kept.',
@@ -96,7 +97,7 @@ export const backupMessages = {
         'It deletes every session, client, idea, aftercare plan, tattoo, photo and reminder, with your name and settings. Files you have exported or shared are not affected.',
     },
     confirmationWord: 'DELETE',
-    confirmationLabel: 'Type DELETE to confirm',
+    confirmationLabel: 'Type “DELETE” to confirm',
     confirmationError: 'Type DELETE in capital letters to continue.',
     submit: 'Delete everything',
     failed:

@@ -41,7 +41,7 @@ export const ArchiveDelivery = ({
   return (
     <>
       <ScrollContent>
-        <BackupSummary archive={archive} />
+        <BackupSummary label={messages.summaryLabel} archive={archive} />
         <RowGroup>
           <CardRow icon={HardDrive} {...messages.storageAdvice} />
           <CardRow icon={LockKeyholeOpen} {...messages.privacyAdvice} />

@@ -15,11 +15,12 @@ import { LogoCard } from './LogoCard';
 const STATISTICS_PER_ROW = 3;
 
 interface BackupSummaryProps {
+  label: string;
   archive: BackupArchive;
 }
 
 function getStatistics(data: AppData): Statistic[] {
-  const labels = backupMessages.summary;
+  const labels = backupMessages.statistics;
   const hasClients = data.settings.role === 'artist' || data.clients.length > 0;
   const counts = [
     { label: labels.sessions, count: data.appointments.length },
@@ -38,6 +39,7 @@ function getStatistics(data: AppData): Statistic[] {
 }
 
 export const BackupSummary = ({
+  label,
   archive: { data, exportedAt, byteCount, missingImageCount },
 }: BackupSummaryProps): ReactNode => {
   const locale = useAppState(state => state.locale);
@@ -46,7 +48,7 @@ export const BackupSummary = ({
     <>
       <LogoCard>
         <AppText variant="sectionLabel" color="accent">
-          {backupMessages.summary.label}
+          {label}
         </AppText>
         <AppText role="heading" variant="headline">
           {formatDateWithYear(exportedAt, 'medium')}

@@ -67,7 +67,7 @@ export const RestorePreview = ({ archive }: RestorePreviewProps): ReactNode => {
             message={`${formatArchiveError(task.error)} ${messages.unchanged}`}
           />
         )}
-        <BackupSummary archive={archive} />
+        <BackupSummary label={messages.summaryLabel} archive={archive} />
         <RowGroup>
           {hasStoredData && (
             <CardRow icon={RefreshCw} {...messages.replacement} />

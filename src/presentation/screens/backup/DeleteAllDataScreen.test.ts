@@ -7,7 +7,7 @@ import { renderApp } from '../../../../test/renderApp';
 let services;
 
 async function submitText(text) {
-  await typeText('Type DELETE to confirm', text);
+  await typeText('Type “DELETE” to confirm', text);
   await pressButton('Delete everything');
 }
 
