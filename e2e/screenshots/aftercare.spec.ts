@@ -87,8 +87,7 @@ test('aftercare: notes, ending and past plans', async ({ page }) => {
   await typeText(page, 'Note', 'Itchy at night, and flaking at the edges.');
   await captureScreen(page, 'plan-note-editor');
   await pressButton(page, 'Save');
-  await getControl(page, 'button', /^Itchy at night/).waitFor();
-  await scrollContent(page, 450);
+  await getControl(page, 'button', /^Itchy at night/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'plan-note');
   await pressButton(page, 'End plan');
   await captureScreen(page, 'plan-end-confirmation');
@@ -115,6 +114,15 @@ test('aftercare: a client’s plan', async ({ page }) => {
   await pressButton(page, 'Start plan');
   await pressButton(page, 'Send instructions');
   await captureScreen(page, 'plan-message');
+});
+
+test('aftercare: starting from a session', async ({ page }) => {
+  await openPreview(page, 'seed=artist');
+  await pressButton(page, /^Sleeve session 2/);
+  await pressButton(page, 'Mark done');
+  await pressDialogButton(page, 'Mark done');
+  await pressButton(page, 'Start aftercare');
+  await captureScreen(page, 'plan-start-session');
 });
 
 test('aftercare: large', async ({ page }) => {

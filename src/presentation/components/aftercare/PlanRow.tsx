@@ -41,21 +41,28 @@ export const PlanRow = memo(
     }
 
     const { plan, piece } = resolvedPlan;
-    const startDate = formatDate(plan.startDate, 'medium', today);
+    const phase = getPlanPhase(resolvedPlan, today);
+    const status = formatPlanStatus(resolvedPlan, today);
+    const pieceSummary =
+      phase === 'running'
+        ? piece.title
+        : `${piece.title}\n${formatDate(plan.startDate, 'medium', today)}`;
     const [title, subtitle] =
       client && hasClientName
-        ? [client.name, joinDetails(piece.title, startDate)]
+        ? [client.name, pieceSummary]
         : [piece.title, formatPlanDates(resolvedPlan, today)];
-    const status = formatPlanStatus(resolvedPlan, today);
-    const color = PHASE_COLORS[getPlanPhase(resolvedPlan, today)];
     return (
       <CardRow
         leading={<PieceCover pieceId={piece.id} size={40} />}
         title={title}
         subtitle={joinDetails(hasLargeText && status, subtitle)}
-        subtitleLineCount={2}
+        subtitleLineCount={3}
         label={[title, subtitle, status].join(', ')}
-        trailing={!hasLargeText && <StatusChip label={status} color={color} />}
+        trailing={
+          !hasLargeText && (
+            <StatusChip label={status} color={PHASE_COLORS[phase]} />
+          )
+        }
         hasChevron={false}
         onPress={() => navigation.navigate('PlanDetail', { planId })}
       />
