@@ -8,7 +8,9 @@ import type { TattooPiece } from '../entities/gallery';
 import type { CalendarDate } from '../entities/time';
 import { getLastDayIndex } from './templateQueries';
 
-const getPiecePlans = createGroupLookup<AftercarePlan>(plan => plan.pieceId);
+export const getPiecePlans = createGroupLookup<AftercarePlan>(
+  plan => plan.pieceId,
+);
 const getAppointmentPlans = createGroupLookup<AftercarePlan>(
   plan => plan.appointmentId,
 );

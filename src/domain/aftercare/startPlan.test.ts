@@ -6,7 +6,10 @@ import {
   createPiece,
   createPlan,
 } from '../../../test/factories';
-import { STANDARD_TEMPLATE } from '../../../test/planData';
+import {
+  STANDARD_TEMPLATE,
+  createClientPlanData,
+} from '../../../test/planData';
 import { createPlanDraft } from './newPlanDraft';
 import { startPlan } from './startPlan';
 
@@ -23,7 +26,7 @@ function startAppointmentPlan(data, planId = 'plan') {
     { appointmentId: 'a' },
     '2027-03-01',
   );
-  return startPlan(data, planId, draft, NOW);
+  return startPlan(data, [STANDARD_TEMPLATE], planId, draft, NOW);
 }
 
 describe('for an appointment without a piece', () => {
@@ -78,4 +81,15 @@ describe('for a later appointment on a piece', () => {
       { id: 'plan', state: 'active', pieceId: 'piece' },
     ]);
   });
+});
+
+test('does not archive a client’s plan whose last day has passed', () => {
+  const earlierData = createClientPlanData({ startDate: '2027-01-01' });
+
+  const data = startAppointmentPlan(
+    { ...earlierData, appointments: [{ ...appointment, pieceId: 'piece' }] },
+    'second',
+  );
+
+  expect(data.plans[0]).toBe(earlierData.plans[0]);
 });

@@ -8,10 +8,12 @@ import {
   upsertRecord,
 } from '../common/records';
 import type { AftercarePlan } from '../entities/aftercare';
+import type { AftercareTemplate } from '../entities/aftercareContent';
 import type { AppData } from '../entities/appData';
 import type { TattooPiece } from '../entities/gallery';
-import type { Instant } from '../entities/time';
-import { findAppointmentPlan } from './planQueries';
+import type { CalendarDate, Instant } from '../entities/time';
+import { getPlanPhase } from './planOverview';
+import { findAppointmentPlan, getPiecePlans } from './planQueries';
 
 export interface PlanDraft
   extends Omit<AftercarePlan, 'id' | 'pieceId' | 'state'> {
@@ -35,12 +37,27 @@ function createPiece(data: AppData, draft: PlanDraft): TattooPiece {
   };
 }
 
+/** Returns the plans of `piece` that a new plan replaces. */
+export function getUnfinishedPlans(
+  plans: readonly AftercarePlan[],
+  templates: readonly AftercareTemplate[],
+  piece: TattooPiece,
+  today: CalendarDate,
+): AftercarePlan[] {
+  return getPiecePlans(plans, piece.id).filter(plan => {
+    const template = getById(templates, plan.templateId);
+    const phase = getPlanPhase({ plan, piece, template }, today);
+    return phase !== 'finished' && phase !== 'archived';
+  });
+}
+
 /**
- * Adds the plan `id`, clears its piece's `healedAt` and archives that piece's earlier active plans.
+ * Adds the plan `id`, clears its piece's `healedAt` and archives that piece's unfinished plans.
  * Has no effect if the draft's appointment already has a plan.
  */
 export function startPlan(
   data: AppData,
+  templates: readonly AftercareTemplate[],
   id: string,
   draft: PlanDraft,
   now: Instant,
@@ -62,9 +79,15 @@ export function startPlan(
     clientId: piece.clientId ?? draft.clientId,
     healedAt: undefined,
   });
+  const replacedPlans = getUnfinishedPlans(
+    data.plans,
+    templates,
+    piece,
+    getLocalDate(now),
+  );
   const earlierPlans = updateRecords(
     data.plans,
-    plan => plan.pieceId === piece.id && plan.state === 'active',
+    plan => replacedPlans.includes(plan),
     { state: 'archived' },
   );
   const plans = upsertRecord(earlierPlans, {

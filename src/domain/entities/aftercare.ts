@@ -1,7 +1,7 @@
 import type { CalendarDate, Instant, TimeOfDay } from './time';
 
 export const PLAN_STATES = ['active', 'finished', 'archived'] as const;
-export type PlanState = (typeof PLAN_STATES)[number];
+type PlanState = (typeof PLAN_STATES)[number];
 
 export const DEFAULT_REMINDER_TIME: TimeOfDay = '19:00';
 

@@ -12,7 +12,7 @@ export interface CareStep {
   articleId: string;
 }
 
-export interface TemplateStep extends CareStep, DaySpan {
+interface TemplateStep extends CareStep, DaySpan {
   /** The step is omitted while a film dressing is on. */
   needsUncoveredSkin?: boolean;
 }

@@ -33,7 +33,7 @@ export function createAftercareActions({
 }: AppStore): AftercareActions {
   return {
     startPlan: (id, draft) =>
-      commitUpdate((data, now) => startPlan(data, id, draft, now)),
+      commitUpdate((data, now) => startPlan(data, TEMPLATES, id, draft, now)),
     editPlan: (id, options) =>
       commitUpdate(data => editPlan(data, TEMPLATES, id, options)),
     archivePlan: id => commitUpdate(data => archivePlan(data, id)),

@@ -1,7 +1,10 @@
 import { useState, type ReactNode } from 'react';
+import { TEMPLATES } from '../../../data/content/templates';
 import type { PlanPrefill } from '../../../domain/aftercare/newPlanDraft';
-import { hasActivePlan } from '../../../domain/aftercare/planQueries';
-import type { PlanDraft } from '../../../domain/aftercare/startPlan';
+import {
+  getUnfinishedPlans,
+  type PlanDraft,
+} from '../../../domain/aftercare/startPlan';
 import { findById } from '../../../domain/common/records';
 import type { EditorForm } from '../../hooks/useEditorForm';
 import { planMessages } from '../../i18n/planMessages';
@@ -32,6 +35,7 @@ export const PlanPieceFields = ({
   const isArtist = useAppState(selectIsArtist);
   const plans = useAppState(state => state.data.plans);
   const pieces = useAppState(state => state.data.pieces);
+  const today = useAppState(state => state.today);
   // Read once, so that the plan being saved does not trigger the warning.
   const [earlierPlans] = useState(plans);
   const [hasFixedClient] = useState(
@@ -41,6 +45,9 @@ export const PlanPieceFields = ({
   const offeredPieces = isFromAppointment
     ? []
     : pieces.filter(other => other.clientId === clientId);
+  const isReplacingPlan =
+    piece !== undefined &&
+    getUnfinishedPlans(earlierPlans, TEMPLATES, piece, today).length > 0;
   const messages = planMessages.editor;
 
   const handleClientChange = (newClientId: string | undefined): void => {
@@ -70,7 +77,7 @@ export const PlanPieceFields = ({
               onSelect={id => onPrefillChange({ pieceId: id, clientId })}
             />
           )}
-          {piece && hasActivePlan(earlierPlans, piece.id) && (
+          {isReplacingPlan && (
             <FieldMessage tone="warning" text={messages.replacesPlan} />
           )}
         </Field>
