@@ -1,3 +1,4 @@
+import { chooseLibraryFiles } from './imageFiles';
 import { getControl, openPreview, openTab, pressButton } from './preview';
 
 export async function openIdeasTab(page, query) {
@@ -5,19 +6,9 @@ export async function openIdeasTab(page, query) {
   await openTab(page, 'Ideas');
 }
 
-export async function addReferences(page, pngBuffers) {
+export async function addReferences(page, files) {
   await pressButton(page, 'Add references');
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Choose from library');
-  await (
-    await fileChooser
-  ).setFiles(
-    pngBuffers.map(buffer => ({
-      name: 'reference.png',
-      mimeType: 'image/png',
-      buffer,
-    })),
-  );
+  await chooseLibraryFiles(page, files);
   await getControl(page, 'dialog', 'Add references').waitFor({
     state: 'detached',
   });

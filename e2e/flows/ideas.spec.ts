@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import { scrollContent } from '../captureScreen';
 import { dragControl } from '../dragControl';
 import { addReferences, openIdeasTab } from '../ideaInteractions';
+import { createImageFile } from '../imageFiles';
 import {
   getControl,
   getShareRequests,
@@ -16,11 +17,7 @@ const MAX_MOUNTED_ROW_COUNT = 30;
 
 /** Each image is identified by its width. */
 function createImages(page, widths) {
-  return Promise.all(
-    widths.map(width =>
-      page.screenshot({ clip: { x: 0, y: 0, width, height: 100 } }),
-    ),
-  );
+  return Promise.all(widths.map(width => createImageFile(page, width)));
 }
 
 function getSharedImageWidths(page) {

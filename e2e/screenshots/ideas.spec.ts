@@ -1,6 +1,7 @@
 import { captureScreen, scrollContent } from '../captureScreen';
 import { startDrag } from '../dragControl';
 import { addReferences, openIdeasTab } from '../ideaInteractions';
+import { createImageFile } from '../imageFiles';
 import {
   getControl,
   openPreview,
@@ -83,8 +84,9 @@ test('idea editor sheets and failed save', async ({ page }) => {
 test('idea with 20 references, and its menu', async ({ page }) => {
   await openIdeasTab(page, 'seed=client');
   await pressButton(page, /^Mountain diamond/);
-  const image = await getControl(page, 'radio', 'Reference 2').screenshot();
+  const image = await createImageFile(page);
   await addReferences(page, Array(18).fill(image));
+  await getControl(page, 'radio', 'Reference 12').click();
   await captureScreen(page, 'idea-reference-limit');
   await pressButton(page, 'More actions');
   await captureScreen(page, 'idea-menu');

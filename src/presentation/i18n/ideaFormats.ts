@@ -4,11 +4,16 @@ import { formatCentimetres, formatSize, sizeMessages } from './sizeMessages';
 import { styleMessages } from './styleMessages';
 import { joinDetails } from './textFormats';
 
+/** Replaces the space after each number with a no-break space. */
+export function preventUnitWrapping(text: string): string {
+  return text.replace(/(\d) /g, '$1\u00A0');
+}
+
 /** `Left forearm · 16 cm`; empty if the idea has neither. */
 export function formatPlacementAndSize({ placement, sizeCm }: Idea): string {
   return joinDetails(
     placement,
-    sizeCm !== undefined && formatCentimetres(sizeCm),
+    sizeCm !== undefined && preventUnitWrapping(formatCentimetres(sizeCm)),
   );
 }
 

@@ -56,7 +56,7 @@ export const ideaMessages = {
     titleRequired: 'Give the idea a title.',
     description: 'Description',
     descriptionHint:
-      'What it shows, black or colour, and what you like in each picture.',
+      'Say what it shows, whether it’s black or in colour, and what you like about each picture.',
     status: 'Status',
   },
   detail: {

@@ -10,6 +10,7 @@ export const BODY_REGIONS = [
       'Inner arm',
       'Elbow',
       'Forearm',
+      'Inner forearm',
       'Wrist',
       'Hand',
       'Finger',
@@ -32,7 +33,15 @@ export const BODY_REGIONS = [
   },
   {
     name: 'Torso',
-    parts: ['Collarbone', 'Chest', 'Ribs', 'Sternum', 'Stomach', 'Full chest'],
+    parts: [
+      'Collarbone',
+      'Chest',
+      'Ribs',
+      'Waist',
+      'Sternum',
+      'Stomach',
+      'Full chest',
+    ],
   },
   {
     name: 'Back',
@@ -40,7 +49,7 @@ export const BODY_REGIONS = [
   },
   {
     name: 'Head and neck',
-    parts: ['Ear', 'Side of neck', 'Nape', 'Throat', 'Scalp', 'Face'],
+    parts: ['Ear', 'Temple', 'Side of neck', 'Nape', 'Throat', 'Scalp', 'Face'],
   },
 ];
 

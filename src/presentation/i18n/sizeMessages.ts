@@ -14,7 +14,7 @@ export const sizeMessages = {
     matchbox: 'Matchbox',
     bankCard: 'Bank card',
     hand: 'Hand',
-    paperSheet: 'A4 page',
+    paperSheet: 'A4',
   },
 };
 

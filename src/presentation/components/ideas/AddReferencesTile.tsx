@@ -1,7 +1,6 @@
 import ImagePlus from 'lucide-react-native/icons/image-plus';
-import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { createId } from '../../../domain/common/createId';
 import { MAX_REFERENCE_COUNT } from '../../../domain/entities/idea';
 import type { ReferenceDraft } from '../../../domain/ideas/referenceRecords';
@@ -11,6 +10,7 @@ import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
 import { AddImagesSheet } from '../images/AddImagesSheet';
+import { AddImageTile } from '../images/AddImageTile';
 
 const messages = ideaMessages.references;
 
@@ -18,37 +18,35 @@ interface AddReferencesTileProps {
   referenceCount: number;
   onAdd: (drafts: ReferenceDraft[]) => Promise<void> | void;
   /** Its size beside thumbnails. Without references, the tile fills its row. */
-  compactStyle: StyleProp<ViewStyle>;
+  size: number;
 }
 
 export const AddReferencesTile = ({
   referenceCount,
   onAdd,
-  compactStyle,
+  size,
 }: AddReferencesTileProps): ReactNode => {
   const [isOpen, setIsOpen] = useState(false);
-  const isCompact = referenceCount > 0;
+  const openSheet = (): void => setIsOpen(true);
   return (
     <>
-      <Touchable
-        label={messages.add}
-        onPress={() => setIsOpen(true)}
-        style={[styles.tile, isCompact ? compactStyle : styles.wide]}
-      >
-        {isCompact ? (
-          <Icon icon={Plus} />
-        ) : (
-          <>
-            <Icon icon={ImagePlus} size={26} />
-            <AppText variant="rowTitle" color="accent" align="center">
-              {messages.add}
-            </AppText>
-            <AppText variant="metadata" color="textSecondary" align="center">
-              {messages.emptyHint}
-            </AppText>
-          </>
-        )}
-      </Touchable>
+      {referenceCount > 0 ? (
+        <AddImageTile label={messages.add} size={size} onPress={openSheet} />
+      ) : (
+        <Touchable
+          label={messages.add}
+          onPress={openSheet}
+          style={styles.wideTile}
+        >
+          <Icon icon={ImagePlus} size={26} />
+          <AppText variant="rowTitle" color="accent" align="center">
+            {messages.add}
+          </AppText>
+          <AppText variant="metadata" color="textSecondary" align="center">
+            {messages.emptyHint}
+          </AppText>
+        </Touchable>
+      )}
       {isOpen && (
         <AddImagesSheet
           title={messages.add}
@@ -67,13 +65,14 @@ export const AddReferencesTile = ({
 };
 
 const styles = StyleSheet.create({
-  tile: {
+  wideTile: {
+    flex: 1,
+    gap: 4,
+    padding: spacing.gutter,
     alignItems: 'center',
-    justifyContent: 'center',
     borderRadius: radii.image,
     borderWidth: 1,
     borderStyle: 'dashed',
     borderColor: colors.controlOutline,
   },
-  wide: { flex: 1, gap: 4, padding: spacing.gutter },
 });

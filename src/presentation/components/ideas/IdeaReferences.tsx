@@ -58,7 +58,7 @@ export const IdeaReferences = ({
         <AddReferencesTile
           referenceCount={references.length}
           onAdd={handleAdd}
-          compactStyle={styles.addTile}
+          size={THUMBNAIL_SIZE}
         />
       </View>
     </>
@@ -67,5 +67,4 @@ export const IdeaReferences = ({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.controlGap },
-  addTile: { width: THUMBNAIL_SIZE },
 });

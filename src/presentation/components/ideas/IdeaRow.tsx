@@ -3,7 +3,6 @@ import type { Idea } from '../../../domain/entities/idea';
 import { useIdeaReferences } from '../../hooks/useIdeaReferences';
 import { formatPlacementAndSize } from '../../i18n/ideaFormats';
 import { ideaMessages } from '../../i18n/ideaMessages';
-import { joinDetails } from '../../i18n/textFormats';
 import { CardRow, type CardRowProps } from '../common/CardRow';
 import { IdeaCover } from './IdeaCover';
 
@@ -16,16 +15,16 @@ interface IdeaRowProps
 
 export const IdeaRow = ({ idea, ...rowProps }: IdeaRowProps): ReactNode => {
   const referenceCount = useIdeaReferences(idea.id).length;
+  const lines = [
+    formatPlacementAndSize(idea),
+    referenceCount > 0 && ideaMessages.references.formatCount(referenceCount),
+  ];
   return (
     <CardRow
       {...rowProps}
       leading={<IdeaCover ideaId={idea.id} size={COVER_SIZE} />}
       title={idea.title}
-      subtitle={joinDetails(
-        formatPlacementAndSize(idea),
-        referenceCount > 0 &&
-          ideaMessages.references.formatCount(referenceCount),
-      )}
+      subtitle={lines.filter(Boolean).join('\n')}
     />
   );
 };

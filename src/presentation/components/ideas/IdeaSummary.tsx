@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Idea } from '../../../domain/entities/idea';
+import { preventUnitWrapping } from '../../i18n/ideaFormats';
 import { ideaMessages } from '../../i18n/ideaMessages';
 import { placementMessages } from '../../i18n/placementMessages';
 import { formatSize, sizeMessages } from '../../i18n/sizeMessages';
@@ -20,7 +21,10 @@ export const IdeaSummary = ({ idea }: IdeaSummaryProps): ReactNode => {
   const { notSet } = ideaMessages.detail;
   const statistics = [
     { label: placementMessages.label, value: placement ?? notSet },
-    { label: sizeMessages.label, value: sizeCm ? formatSize(sizeCm) : notSet },
+    {
+      label: sizeMessages.label,
+      value: sizeCm ? preventUnitWrapping(formatSize(sizeCm)) : notSet,
+    },
     { label: styleMessages.label, value: style ?? notSet },
   ];
   return (

@@ -32,6 +32,7 @@ export const ReferencePager = ({
   return (
     <View
       style={styles.frame}
+      // A hidden screen reports a width of 0, which would reset the scroll offset.
       onLayout={event => setWidth(event.nativeEvent.layout.width || width)}
     >
       <FlatList

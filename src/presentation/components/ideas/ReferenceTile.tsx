@@ -10,7 +10,7 @@ import { ImageBadge } from '../images/ImageBadge';
 import { StoredImageView } from '../images/StoredImageView';
 import type { ReorderControls } from './ReorderableList';
 
-export const REFERENCE_TILE_SIZE = 84;
+export const REFERENCE_TILE_SIZE = 76;
 
 const messages = ideaMessages.references;
 

@@ -1,5 +1,6 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { FlatList } from 'react-native-gesture-handler';
 import { MAX_REFERENCE_COUNT } from '../../../domain/entities/idea';
 import { moveItem } from '../../../domain/ideas/ordering';
 import type { ReferenceDraft } from '../../../domain/ideas/referenceRecords';
@@ -20,11 +21,20 @@ export const ReferencesField = ({
 }: FieldBinding<readonly ReferenceDraft[]>): ReactNode => {
   const trackDraftImages = useDraftImageCleanup();
   const [openReference, setOpenReference] = useState<ReferenceDraft>();
+  const listRef = useRef<FlatList<ReferenceDraft>>(null);
+  const shouldScrollToEndRef = useRef(false);
   const hasReferences = references.length > 0;
 
   const handleAdd = (drafts: ReferenceDraft[]): void => {
     trackDraftImages(drafts);
+    shouldScrollToEndRef.current = hasReferences;
     onChange([...references, ...drafts]);
+  };
+  const handleContentSizeChange = (contentWidth: number): void => {
+    if (shouldScrollToEndRef.current) {
+      shouldScrollToEndRef.current = false;
+      listRef.current?.scrollToOffset({ offset: contentWidth });
+    }
   };
   const handleMove = (reference: ReferenceDraft, toIndex: number): void =>
     onChange(moveItem(references, reference, toIndex));
@@ -39,6 +49,7 @@ export const ReferencesField = ({
       <View style={styles.row}>
         {hasReferences && (
           <ReorderableList
+            ref={listRef}
             horizontal
             items={references}
             renderItem={(reference, controls) => (
@@ -50,6 +61,7 @@ export const ReferencesField = ({
               />
             )}
             onMove={handleMove}
+            onContentSizeChange={handleContentSizeChange}
             initialNumToRender={MAX_REFERENCE_COUNT}
             containerStyle={styles.list}
           />
@@ -57,7 +69,7 @@ export const ReferencesField = ({
         <AddReferencesTile
           referenceCount={references.length}
           onAdd={handleAdd}
-          compactStyle={styles.addTile}
+          size={REFERENCE_TILE_SIZE}
         />
       </View>
       {openReference && (
@@ -76,5 +88,4 @@ export const ReferencesField = ({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: 4 },
   list: { flexShrink: 1 },
-  addTile: { width: 48, height: REFERENCE_TILE_SIZE },
 });

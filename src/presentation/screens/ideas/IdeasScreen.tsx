@@ -12,32 +12,45 @@ import { commonMessages } from '../../i18n/commonMessages';
 import { ideaMessages } from '../../i18n/ideaMessages';
 import { useAppState } from '../../store/storeContext';
 
-export const IdeasScreen = (): ReactNode => {
-  const navigation = useNavigation();
-  const hasIdeas = useAppState(state => state.data.ideas.length > 0);
-  const search = useSearch();
-  const handleAdd = (): void => navigation.navigate('IdeaEditor', {});
+interface IdeaListScreenProps {
+  onAdd: () => void;
+}
 
+/** Owns the search state, so that deleting the last idea also closes the search. */
+const IdeaListScreen = ({ onAdd }: IdeaListScreenProps): ReactNode => {
+  const search = useSearch();
   return (
     <Screen
       title={commonMessages.tabs.Ideas}
       variant="tab"
-      headerActions={hasIdeas && <SearchToggle search={search} />}
+      headerActions={<SearchToggle search={search} />}
     >
-      {!hasIdeas && <NoIdeas onAdd={handleAdd} />}
-      {hasIdeas && search.isOpen && (
+      {search.isOpen ? (
         <IdeaSearch
           search={search}
           autoFocus
           renderIdea={idea => <IdeaCard idea={idea} />}
         />
-      )}
-      {hasIdeas && !search.isOpen && (
+      ) : (
         <>
           <IdeaList />
-          <AddButton label={ideaMessages.add} onPress={handleAdd} />
+          <AddButton label={ideaMessages.add} onPress={onAdd} />
         </>
       )}
+    </Screen>
+  );
+};
+
+export const IdeasScreen = (): ReactNode => {
+  const navigation = useNavigation();
+  const hasIdeas = useAppState(state => state.data.ideas.length > 0);
+  const handleAdd = (): void => navigation.navigate('IdeaEditor', {});
+
+  return hasIdeas ? (
+    <IdeaListScreen onAdd={handleAdd} />
+  ) : (
+    <Screen title={commonMessages.tabs.Ideas} variant="tab">
+      <NoIdeas onAdd={handleAdd} />
     </Screen>
   );
 };
