@@ -1,14 +1,14 @@
 import ImagePlus from 'lucide-react-native/icons/image-plus';
+import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { createId } from '../../../domain/common/createId';
 import { MAX_REFERENCE_COUNT } from '../../../domain/entities/idea';
 import type { ReferenceDraft } from '../../../domain/ideas/referenceRecords';
 import { ideaMessages } from '../../i18n/ideaMessages';
-import { colors, radii, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
-import { Touchable } from '../common/Touchable';
 import { AddImagesSheet } from '../images/AddImagesSheet';
 import { AddImageTile } from '../images/AddImageTile';
 
@@ -31,9 +31,15 @@ export const AddReferencesTile = ({
   return (
     <>
       {referenceCount > 0 ? (
-        <AddImageTile label={messages.add} size={size} onPress={openSheet} />
+        <AddImageTile
+          label={messages.add}
+          onPress={openSheet}
+          style={{ width: size, height: size }}
+        >
+          <Icon icon={Plus} />
+        </AddImageTile>
       ) : (
-        <Touchable
+        <AddImageTile
           label={messages.add}
           onPress={openSheet}
           style={styles.wideTile}
@@ -45,7 +51,7 @@ export const AddReferencesTile = ({
           <AppText variant="metadata" color="textSecondary" align="center">
             {messages.emptyHint}
           </AppText>
-        </Touchable>
+        </AddImageTile>
       )}
       {isOpen && (
         <AddImagesSheet
@@ -65,14 +71,5 @@ export const AddReferencesTile = ({
 };
 
 const styles = StyleSheet.create({
-  wideTile: {
-    flex: 1,
-    gap: 4,
-    padding: spacing.gutter,
-    alignItems: 'center',
-    borderRadius: radii.image,
-    borderWidth: 1,
-    borderStyle: 'dashed',
-    borderColor: colors.controlOutline,
-  },
+  wideTile: { flex: 1, gap: 4, padding: spacing.gutter },
 });

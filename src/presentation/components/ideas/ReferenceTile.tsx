@@ -1,12 +1,11 @@
-import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { StoredImage } from '../../../domain/entities/image';
 import { ideaMessages } from '../../i18n/ideaMessages';
-import { colors, spacing } from '../../theme';
-import { Icon } from '../common/Icon';
+import { colors } from '../../theme';
 import { Touchable } from '../common/Touchable';
 import { ImageBadge } from '../images/ImageBadge';
+import { RemovableTile } from '../images/RemovableTile';
 import { StoredImageView } from '../images/StoredImageView';
 import type { ReorderControls } from './ReorderableList';
 
@@ -27,7 +26,7 @@ export const ReferenceTile = ({
   onPress,
   onRemove,
 }: ReferenceTileProps): ReactNode => (
-  <View style={styles.tile}>
+  <RemovableTile removeLabel={messages.formatRemove(index)} onRemove={onRemove}>
     <Touchable
       label={messages.formatName(index)}
       onPress={onPress}
@@ -40,34 +39,10 @@ export const ReferenceTile = ({
         {index === 0 && <ImageBadge label={messages.cover} />}
       </StoredImageView>
     </Touchable>
-    <Touchable
-      label={messages.formatRemove(index)}
-      onPress={onRemove}
-      style={styles.removeTarget}
-    >
-      <View style={styles.removeCircle}>
-        <Icon icon={X} color="textPrimary" size={14} />
-      </View>
-    </Touchable>
-  </View>
+  </RemovableTile>
 );
 
 const styles = StyleSheet.create({
-  tile: { paddingTop: spacing.controlGap, paddingRight: spacing.controlGap },
   image: { width: REFERENCE_TILE_SIZE, height: REFERENCE_TILE_SIZE },
   dragging: { borderWidth: 3, borderColor: colors.accent },
-  removeTarget: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    alignItems: 'flex-end',
-    padding: 2,
-  },
-  removeCircle: {
-    padding: 4,
-    borderRadius: 13,
-    borderWidth: 2,
-    borderColor: colors.background,
-    backgroundColor: colors.outline,
-  },
 });
