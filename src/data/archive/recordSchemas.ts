@@ -36,15 +36,11 @@ import {
 /** A record is never split over storage values. At 3 bytes per character, this is below Android's 2 MB. */
 const MAX_RECORD_LENGTH = 500_000;
 
-/**
- * Reads null as absent and drops unknown keys. `fields` must name every field of `Entity`,
- * so that a new field fails the type check instead of being dropped by a restore.
- */
+/** `fields` must name every field of `Entity`, so that a new one fails the type check instead of being dropped by a restore. */
 function createRecordSchema<Entity>(
   fields: Record<keyof Entity, Joi.Schema>,
 ): Joi.ObjectSchema<Entity> {
   return Joi.object(fields)
-    .fork(Object.keys(fields), field => field.empty(null))
     .custom((record, { error }) =>
       JSON.stringify(record).length <= MAX_RECORD_LENGTH
         ? record

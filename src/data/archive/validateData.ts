@@ -19,13 +19,23 @@ import { RECORD_SCHEMAS, SETTINGS_SCHEMA } from './recordSchemas';
 const VALIDATION_OPTIONS = { convert: false, stripUnknown: true };
 const PATH_PATTERN = /[/\\]|^\.\.?$/;
 
-/** Returns `value` without unknown keys, or throws an `ArchiveError`. */
+/** Validation takes three times as long with `empty(null)` on every field. */
+function removeNullFields(value: unknown): unknown {
+  if (typeof value !== 'object' || value === null || Array.isArray(value)) {
+    return value;
+  }
+  return Object.fromEntries(
+    Object.entries(value).filter(([, field]) => field !== null),
+  );
+}
+
+/** Returns `value` without unknown keys and null fields, or throws an `ArchiveError`. */
 export function validateValue<Value>(
   value: unknown,
   schema: Joi.Schema<Value>,
   section?: DataSection,
 ): Value {
-  const result = schema.validate(value, VALIDATION_OPTIONS);
+  const result = schema.validate(removeNullFields(value), VALIDATION_OPTIONS);
   if (result.error) {
     throw new ArchiveError('invalidData', result.error.message, section);
   }
