@@ -16,7 +16,7 @@ export const settingsMessages = {
     messageFooterText: {
       label: 'Message footer',
       placeholder: 'Please bring ID, and eat before you come.',
-      hint: 'Added to the end of the messages you prepare for clients.',
+      hint: 'Added to your booking, reschedule and reminder messages.',
     },
     aftercareInstructions: {
       label: 'Aftercare instructions',

@@ -22,3 +22,7 @@ export function formatList(items: readonly string[]): string {
 export function joinDetails(...parts: (string | false | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
+
+export function preventWrapping(text: string): string {
+  return text.replaceAll(' ', '\u00A0');
+}

@@ -20,6 +20,7 @@ export const typography = StyleSheet.create({
   article: { fontFamily: fonts.regular, fontSize: 17, lineHeight: 27 },
   metadata: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
   option: { fontFamily: fonts.semiBold, fontSize: 13, lineHeight: 18 },
+  tile: { fontFamily: fonts.semiBold, fontSize: 12, lineHeight: 16 },
   sectionLabel: {
     fontFamily: fonts.bold,
     fontSize: 12,

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import type { TattooPiece } from '../../../domain/entities/gallery';
 import { planMessages } from '../../i18n/planMessages';
 import { PickerButton } from '../common/PickerButton';
-import { ContinuedPieceSheet } from '../gallery/ContinuedPieceSheet';
+import { PieceSheet } from '../gallery/PieceSheet';
 
 interface PlanPiecePickerProps {
   pieces: readonly TattooPiece[];
@@ -34,7 +34,9 @@ export const PlanPiecePicker = ({
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <ContinuedPieceSheet
+        <PieceSheet
+          title={planMessages.editor.piece}
+          noneLabel={planMessages.editor.newPiece}
           pieces={pieces}
           selectedId={selectedPiece?.id}
           onSelect={handleSelect}

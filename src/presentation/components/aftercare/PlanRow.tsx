@@ -55,6 +55,7 @@ export const PlanRow = memo(
       <CardRow
         leading={<PieceCover pieceId={piece.id} size={40} />}
         title={title}
+        titleLineCount={2}
         subtitle={joinDetails(hasLargeText && status, subtitle)}
         subtitleLineCount={3}
         label={[title, subtitle, status].join(', ')}

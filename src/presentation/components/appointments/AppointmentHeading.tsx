@@ -8,7 +8,7 @@ import {
   formatRelativeDay,
   formatTimeSlot,
 } from '../../i18n/dateFormats';
-import { joinDetails } from '../../i18n/textFormats';
+import { joinDetails, preventWrapping } from '../../i18n/textFormats';
 import { useAppState } from '../../store/storeContext';
 import { spacing } from '../../theme';
 import { AppText } from '../common/AppText';
@@ -44,7 +44,7 @@ export const AppointmentHeading = ({
             appointment,
             locale,
           )}`,
-          formatDuration(appointment.durationMin),
+          preventWrapping(formatDuration(appointment.durationMin)),
         )}
       </AppText>
     </View>

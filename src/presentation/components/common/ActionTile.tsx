@@ -21,7 +21,7 @@ export const ActionTile = ({
   <Card hasPadding={false} style={styles.card}>
     <Touchable label={label} onPress={() => onPress()} style={styles.tile}>
       <Icon icon={icon} />
-      <AppText variant="option" align="center">
+      <AppText variant="tile" align="center">
         {label}
       </AppText>
     </Touchable>
@@ -34,7 +34,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     gap: 6,
-    paddingHorizontal: 4,
+    paddingHorizontal: 2,
     paddingVertical: 12,
   },
 });

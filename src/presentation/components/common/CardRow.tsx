@@ -10,6 +10,8 @@ import { Touchable } from './Touchable';
 
 export interface CardRowProps {
   title: string;
+  /** Truncates a longer `title`. */
+  titleLineCount?: number;
   subtitle?: string;
   /** Truncates a longer `subtitle`. */
   subtitleLineCount?: number;
@@ -29,6 +31,7 @@ export interface CardRowProps {
 
 export const CardRow = ({
   title,
+  titleLineCount,
   subtitle,
   subtitleLineCount,
   label,
@@ -48,6 +51,7 @@ export const CardRow = ({
       <View style={styles.texts}>
         <AppText
           variant="rowTitle"
+          numberOfLines={titleLineCount}
           color={isDestructive ? 'error' : 'textPrimary'}
         >
           {title}

@@ -38,5 +38,5 @@ export const FieldMessage = ({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 6 },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
 });

@@ -56,5 +56,5 @@ const styles = StyleSheet.create({
     gap: 8,
     paddingVertical: 8,
   },
-  value: { flexGrow: 1, flexShrink: 1 },
+  value: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
 });

@@ -128,6 +128,6 @@ const styles = StyleSheet.create({
     paddingBottom: 6,
     backgroundColor: colors.surfaceModal,
   },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   content: { gap: spacing.cardGap, paddingHorizontal: spacing.gutter },
 });

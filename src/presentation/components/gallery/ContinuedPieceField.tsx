@@ -12,7 +12,7 @@ import { galleryMessages } from '../../i18n/galleryMessages';
 import { useAppState } from '../../store/storeContext';
 import { Field } from '../common/Field';
 import { PickerButton } from '../common/PickerButton';
-import { ContinuedPieceSheet } from './ContinuedPieceSheet';
+import { PieceSheet } from './PieceSheet';
 
 const messages = galleryMessages.continuedPiece;
 
@@ -67,7 +67,9 @@ export const ContinuedPieceField = ({
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <ContinuedPieceSheet
+        <PieceSheet
+          title={galleryMessages.continuedPiece.label}
+          noneLabel={galleryMessages.continuedPiece.none}
           pieces={offeredPieces}
           selectedId={value}
           onSelect={handleSelect}

@@ -18,6 +18,7 @@ import { LinkedPieceCard } from '../../components/gallery/LinkedPieceCard';
 import { LinkedIdeaCard } from '../../components/ideas/LinkedIdeaCard';
 import { MessageOfferBanner } from '../../components/messages/MessageOfferBanner';
 import { ReminderMessageTile } from '../../components/messages/ReminderMessageTile';
+import { appointmentFileMessages } from '../../i18n/appointmentFileMessages';
 import { appointmentMessages } from '../../i18n/appointmentMessages';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectIsArtist } from '../../store/appState';
@@ -70,6 +71,10 @@ export const AppointmentDetailScreen = ({
         {pieceId !== undefined && <LinkedPieceCard pieceId={pieceId} />}
         <TextCard label={editor.notes} text={appointment.notes} />
         <TextCard label={editor.privateNotes} text={appointment.privateNotes} />
+        <TextCard
+          label={appointmentFileMessages.aftercareInstructions}
+          text={appointment.aftercareInstructions}
+        />
         <AppointmentStatusRows appointment={appointment} />
       </ScrollContent>
     </Screen>

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import type { TattooPiece } from '../../../domain/entities/gallery';
 import { sortByLatestSession } from '../../../domain/gallery/pieceQueries';
-import { galleryMessages } from '../../i18n/galleryMessages';
 import { useAppState } from '../../store/storeContext';
 import { CardRow } from '../common/CardRow';
 import { RowGroup } from '../common/RowGroup';
@@ -9,27 +8,31 @@ import { Sheet } from '../common/Sheet';
 import { PagedRows } from './PagedRows';
 import { PieceRow } from './PieceRow';
 
-interface ContinuedPieceSheetProps {
+interface PieceSheetProps {
+  title: string;
+  /** The option that selects no piece. */
+  noneLabel: string;
   pieces: readonly TattooPiece[];
   selectedId?: string;
   onSelect: (pieceId: string | undefined) => void;
   onClose: () => void;
 }
 
-export const ContinuedPieceSheet = ({
+export const PieceSheet = ({
+  title,
+  noneLabel,
   pieces,
   selectedId,
   onSelect,
   onClose,
-}: ContinuedPieceSheetProps): ReactNode => {
+}: PieceSheetProps): ReactNode => {
   const appointments = useAppState(state => state.data.appointments);
   const photos = useAppState(state => state.data.photos);
-  const { label, none } = galleryMessages.continuedPiece;
   return (
-    <Sheet title={label} onClose={onClose}>
+    <Sheet title={title} onClose={onClose}>
       <RowGroup>
         <CardRow
-          title={none}
+          title={noneLabel}
           isSelected={selectedId === undefined}
           onPress={() => onSelect(undefined)}
         />
