@@ -41,9 +41,8 @@ function mergePrivateNotes(
 function getContentChanges(
   existing: Appointment,
   file: AppointmentFile,
-  now: Instant,
 ): Partial<Appointment> {
-  const changes: Partial<Appointment> = {
+  return {
     title: file.title,
     startAt: file.startAt,
     durationMin: file.durationMin,
@@ -52,16 +51,6 @@ function getContentChanges(
     privateNotes: mergePrivateNotes(existing, file),
     status: mergeStatus(existing, file),
   };
-  const hasNewStart = file.startAt !== existing.startAt;
-  const isReopened = !isOpen(existing) && changes.status === 'planned';
-  if (hasNewStart || isReopened) {
-    changes.remindersConfiguredAt = now;
-  }
-  if (hasNewStart) {
-    changes.reminderSentAt = undefined;
-    changes.clientConfirmedAt = undefined;
-  }
-  return changes;
 }
 
 function getSenderChanges(
@@ -87,7 +76,7 @@ export function overwriteAppointment(
   now: Instant,
 ): AppData {
   const changes = {
-    ...getContentChanges(existing, file, now),
+    ...getContentChanges(existing, file),
     ...(isOwnFile(file, existing, data.settings)
       ? {}
       : getSenderChanges(existing, file)),

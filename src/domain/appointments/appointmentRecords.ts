@@ -8,6 +8,8 @@ import {
 import type { AppData } from '../entities/appData';
 import type { Appointment } from '../entities/appointment';
 import type { Instant } from '../entities/time';
+import { getRemindersConfiguredAt } from '../reminders/remindersConfiguredAt';
+import { isOpen } from './appointmentQueries';
 import { updateLinkedRecords } from './linkedRecords';
 
 const SHARED_FIELDS = [
@@ -29,7 +31,7 @@ export function putAppointment(
   return updateLinkedRecords({ ...data, appointments }, previous, appointment);
 }
 
-/** Applies `changes`, and maintains `updatedAt` and `revisionNumber`. */
+/** Applies `changes`, and maintains the timestamps, the contact marks and `revisionNumber`. */
 export function updateAppointment(
   data: AppData,
   id: string,
@@ -38,13 +40,21 @@ export function updateAppointment(
 ): AppData {
   const previous = getById(data.appointments, id);
   const next = { ...previous, ...changes, updatedAt: now };
-  const hasSharedChange = SHARED_FIELDS.some(
-    field => next[field] !== previous[field],
-  );
-  return putAppointment(data, {
-    ...next,
-    revisionNumber: previous.revisionNumber + (hasSharedChange ? 1 : 0),
-  });
+  const isReopened = isOpen(next) && !isOpen(previous);
+  next.remindersConfiguredAt = isReopened
+    ? now
+    : getRemindersConfiguredAt(previous, next, now);
+  if (
+    next.startAt !== previous.startAt ||
+    next.clientId !== previous.clientId
+  ) {
+    next.reminderSentAt = undefined;
+    next.clientConfirmedAt = undefined;
+  }
+  if (SHARED_FIELDS.some(field => next[field] !== previous[field])) {
+    next.revisionNumber += 1;
+  }
+  return putAppointment(data, next);
 }
 
 /** Keeps the appointment's piece, photos and plan, without their link to it. */

@@ -66,3 +66,10 @@ test('increases revisionNumber when a shared field changes', () => {
 test('keeps revisionNumber when only a private field changes', () => {
   expect(saveChanges({}, { privateNotes: 'Nervous' }).revisionNumber).toBe(0);
 });
+
+test('clears the reminded mark when the client changes', () => {
+  expect(
+    saveChanges({ clientId: 'a', reminderSentAt: NOW }, { clientId: 'b' })
+      .reminderSentAt,
+  ).toBeUndefined();
+});

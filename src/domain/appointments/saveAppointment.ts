@@ -1,6 +1,10 @@
 import { findById } from '../common/records';
 import type { AppData } from '../entities/appData';
-import type { Appointment, Payment } from '../entities/appointment';
+import type {
+  Appointment,
+  AppointmentStatus,
+  Payment,
+} from '../entities/appointment';
 import type { Instant } from '../entities/time';
 import { isOpen } from './appointmentQueries';
 import { putAppointment, updateAppointment } from './appointmentRecords';
@@ -22,43 +26,14 @@ export type AppointmentDraft = Payment &
     | 'reminderOffsetsMin'
   >;
 
-function hasSameOffsets(first: number[], second: number[]): boolean {
-  return (
-    first.length === second.length &&
-    first.every(offsetMin => second.includes(offsetMin))
-  );
-}
-
-/** Returns the `remindersConfiguredAt` that saving `draft` over `previous` at `now` stores. */
-export function getRemindersConfiguredAt(
-  previous: Appointment | undefined,
-  draft: Pick<Appointment, 'startAt' | 'reminderOffsetsMin'>,
-  now: Instant,
-): Instant {
-  const isUnchanged =
-    previous?.startAt === draft.startAt &&
-    hasSameOffsets(draft.reminderOffsetsMin, previous.reminderOffsetsMin);
-  return isUnchanged ? previous.remindersConfiguredAt : now;
-}
-
-function getChanges(
+function getEditedStatus(
   previous: Appointment,
   draft: AppointmentDraft,
-  now: Instant,
-): Partial<Appointment> {
-  const changes: Partial<Appointment> = {
-    ...draft,
-    remindersConfiguredAt: getRemindersConfiguredAt(previous, draft, now),
-  };
-  const hasNewStart = draft.startAt !== previous.startAt;
-  if (isOpen(previous)) {
-    changes.status = hasNewStart ? 'rescheduled' : 'planned';
+): AppointmentStatus {
+  if (!isOpen(previous)) {
+    return previous.status;
   }
-  if (hasNewStart) {
-    changes.reminderSentAt = undefined;
-    changes.clientConfirmedAt = undefined;
-  }
-  return changes;
+  return draft.startAt === previous.startAt ? 'planned' : 'rescheduled';
 }
 
 /** Creates the appointment `id`, or edits it if it exists. */
@@ -70,7 +45,8 @@ export function saveAppointment(
 ): AppData {
   const previous = findById(data.appointments, id);
   if (previous) {
-    return updateAppointment(data, id, getChanges(previous, draft, now), now);
+    const status = getEditedStatus(previous, draft);
+    return updateAppointment(data, id, { ...draft, status }, now);
   }
   return putAppointment(data, {
     ...draft,

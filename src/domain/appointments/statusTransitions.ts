@@ -47,10 +47,5 @@ export function reopenAppointment(
   if (isOpen(getById(data.appointments, id))) {
     return data;
   }
-  return updateAppointment(
-    data,
-    id,
-    { status: 'planned', remindersConfiguredAt: now },
-    now,
-  );
+  return updateAppointment(data, id, { status: 'planned' }, now);
 }

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { getRemindersConfiguredAt } from '../../../domain/appointments/saveAppointment';
 import { toggleValue } from '../../../domain/common/toggleValue';
 import type { Appointment } from '../../../domain/entities/appointment';
 import type { Instant } from '../../../domain/entities/time';
+import { getRemindersConfiguredAt } from '../../../domain/reminders/remindersConfiguredAt';
 import type { FieldBinding } from '../../hooks/useEditorForm';
 import { useReminderSummary } from '../../hooks/useReminderSummary';
 import { appointmentMessages } from '../../i18n/appointmentMessages';
