@@ -1,7 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import moment from 'moment';
 
-const FRAME_DURATION_MS = 16;
+/** A dialog ignores presses for this long. */
+const TRANSITION_DURATION_MS = 300;
 
 export function getNotice(text) {
   return screen.getByText(text, { includeHiddenElements: true });
@@ -11,8 +12,7 @@ export async function pressControl(role, name) {
   await act(async () => {
     fireEvent.press(screen.getByRole(role, { name }));
   });
-  // A sheet mounts in the next animation frame.
-  await act(() => jest.advanceTimersByTimeAsync(FRAME_DURATION_MS));
+  await act(() => jest.advanceTimersByTimeAsync(TRANSITION_DURATION_MS));
 }
 
 export function pressButton(name) {

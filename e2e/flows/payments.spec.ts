@@ -46,3 +46,15 @@ test('a cancellation records what happens to the paid deposit', async ({
 
   await expect(getVisibleText(page, '€100 deposit refunded')).toBeVisible();
 });
+
+test('a double tap on a confirmation does not answer the next dialog', async ({
+  page,
+}) => {
+  await openPreview(page, 'seed=artist');
+  await pressButton(page, /^Second fern, /);
+  await pressButton(page, 'Cancel session');
+
+  await getControl(page, 'button', 'Cancel session').dblclick({ delay: 20 });
+
+  await expect(getControl(page, 'button', 'Mark refunded')).toBeVisible();
+});

@@ -1,6 +1,6 @@
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import type { DialogRequest } from '../../hooks/useDialog';
@@ -10,6 +10,8 @@ import { colors, motion, radii, spacing } from '../../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon } from './Icon';
+
+const INPUT_DELAY_MS = 300;
 
 interface DialogProps extends DialogRequest<unknown> {
   /** `choiceIndex` is undefined if the user cancels. */
@@ -25,6 +27,14 @@ export const Dialog = ({
   onClose,
 }: DialogProps): ReactNode => {
   useModalOverlay(onClose);
+
+  // The second tap of a double tap must not answer a dialog that is still fading in.
+  const [hasAppeared, setHasAppeared] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setHasAppeared(true), INPUT_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   const isDestructive = choices.some(
     choice => choice.variant === 'destructive',
   );
@@ -56,7 +66,7 @@ export const Dialog = ({
           <AppText color="textSecondary" align="center">
             {message}
           </AppText>
-          <View style={styles.buttons}>
+          <View style={[styles.buttons, !hasAppeared && styles.inert]}>
             {choices.map(({ label, variant }, index) => (
               <Button
                 key={label}
@@ -110,5 +120,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.errorSurface,
   },
   buttons: { gap: spacing.controlGap, paddingTop: 10 },
+  inert: { pointerEvents: 'none' },
   cancel: { borderWidth: 1, borderColor: colors.outline },
 });

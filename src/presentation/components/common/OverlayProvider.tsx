@@ -28,7 +28,13 @@ export const OverlayProvider = ({ children }: PropsWithChildren): ReactNode => {
             {children}
           </View>
         </BottomSheetModalProvider>
-        {dialog && <Dialog {...dialog.request} onClose={handleDialogClose} />}
+        {dialog && (
+          <Dialog
+            key={dialog.request.title}
+            {...dialog.request}
+            onClose={handleDialogClose}
+          />
+        )}
         {/* The library keeps the last notice off screen, so `showNotice` announces its text instead. */}
         <View aria-hidden style={styles.notices}>
           <NotifierRoot />

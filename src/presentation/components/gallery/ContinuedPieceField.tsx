@@ -68,8 +68,8 @@ export const ContinuedPieceField = ({
       />
       {isOpen && (
         <PieceSheet
-          title={galleryMessages.continuedPiece.label}
-          noneLabel={galleryMessages.continuedPiece.none}
+          title={messages.label}
+          noneLabel={messages.none}
           pieces={offeredPieces}
           selectedId={value}
           onSelect={handleSelect}
