@@ -110,3 +110,8 @@ h2 {
     border-radius: 0;
   }
 }
+
+/* A touch browser would otherwise scroll instead of dragging by the handle. */
+[aria-label^='Reorder '] {
+  touch-action: none;
+}
