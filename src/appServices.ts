@@ -1,16 +1,19 @@
 import type { ComponentType } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import type { TimeOfDay } from './domain/entities/time';
-import type { ArchiveServices } from './domain/services/archiver';
+import type { Archiver } from './domain/services/archiver';
 import type {
   BackButton,
   Clock,
   DeviceSettings,
   Logger,
 } from './domain/services/device';
-import type { DocumentServices } from './domain/services/documents';
+import type {
+  DocumentPicker,
+  IncomingFiles,
+} from './domain/services/documents';
 import type { FileStore } from './domain/services/fileStore';
-import type { ImageServices } from './domain/services/images';
+import type { ImagePicker, ImageResizer } from './domain/services/images';
 import type { KeyValueStore } from './domain/services/keyValueStore';
 import type { NotificationCenter } from './domain/services/notificationCenter';
 import type { ReminderScheduler } from './domain/services/reminderScheduler';
@@ -35,14 +38,16 @@ export interface TimePicker {
 }
 
 /** Everything that an entry point hands to `App`. */
-export interface AppServices
-  extends ImageServices,
-    DocumentServices,
-    ArchiveServices {
+export interface AppServices {
   keyValueStore: KeyValueStore;
   reminderScheduler: ReminderScheduler;
   notificationCenter: NotificationCenter;
   fileStore: FileStore;
+  imagePicker: ImagePicker;
+  imageResizer: ImageResizer;
+  documentPicker: DocumentPicker;
+  incomingFiles: IncomingFiles;
+  archiver: Archiver;
   shareSheet: ShareSheet;
   clipboard: Clipboard;
   clock: Clock;

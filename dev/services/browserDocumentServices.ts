@@ -1,8 +1,6 @@
+import type { AppServices } from '../../src/appServices';
 import { createEventQueue } from '../../src/domain/common/eventQueue';
-import type {
-  DocumentServices,
-  IncomingFile,
-} from '../../src/domain/services/documents';
+import type { IncomingFile } from '../../src/domain/services/documents';
 import { createCachePath } from '../../src/infrastructure/documents/createCachePath';
 import type { BrowserFileStore } from './browserFileStore';
 import { chooseFiles } from './chooseFiles';
@@ -10,7 +8,7 @@ import { chooseFiles } from './chooseFiles';
 /** Saving downloads the file. Dropping a file on the page stands in for opening it from another app. */
 export function createBrowserDocumentServices(
   fileStore: BrowserFileStore,
-): DocumentServices {
+): Pick<AppServices, 'documentPicker' | 'incomingFiles'> {
   async function copyToCache(file: File): Promise<string> {
     const path = await createCachePath(fileStore);
     fileStore.writeBytes(path, new Uint8Array(await file.arrayBuffer()));

@@ -1,8 +1,6 @@
+import type { AppServices } from '../../src/appServices';
 import { createTemporaryDirectory } from '../../src/data/files/cacheFiles';
-import type {
-  ImageServices,
-  ResizeOptions,
-} from '../../src/domain/services/images';
+import type { ResizeOptions } from '../../src/domain/services/images';
 import type { BrowserFileStore } from './browserFileStore';
 import { chooseFiles } from './chooseFiles';
 import { grantPermission, isPermissionDenied } from './previewConditions';
@@ -27,7 +25,7 @@ async function drawScaledImage(
 /** The file chooser stands in for the library and the camera. A PNG stays PNG, as on Android. */
 export function createBrowserImageServices(
   fileStore: BrowserFileStore,
-): ImageServices {
+): Pick<AppServices, 'imagePicker' | 'imageResizer'> {
   async function writeTemporaryFile(blob: Blob): Promise<string> {
     const path = `${await createTemporaryDirectory(fileStore)}/image`;
     fileStore.writeBytes(path, new Uint8Array(await blob.arrayBuffer()));

@@ -3,7 +3,6 @@ import { compareTimes } from '../../src/domain/common/dates';
 import type { ReminderRequest } from '../../src/domain/services/reminderScheduler';
 import { consoleLogger } from '../../src/infrastructure/consoleLogger';
 import { systemClock } from '../../src/infrastructure/systemClock';
-import { createBrowserArchiveServices } from './browserArchiveServices';
 import { browserBackButton } from './browserBackButton';
 import { browserDeviceSettings } from './browserDeviceSettings';
 import { createBrowserDocumentServices } from './browserDocumentServices';
@@ -16,6 +15,7 @@ import {
   type RecordedShareRequest,
 } from './browserShareSheet';
 import { BrowserGradient, BrowserTimePicker } from './browserViews';
+import { createMemoryArchiver } from './memoryArchiver';
 
 declare global {
   interface Window {
@@ -52,7 +52,7 @@ export function createBrowserServices(
     fileStore,
     ...createBrowserImageServices(fileStore),
     ...createBrowserDocumentServices(fileStore),
-    ...createBrowserArchiveServices(fileStore),
+    archiver: createMemoryArchiver(fileStore),
     shareSheet: createBrowserShareSheet(fileStore, shareRequests),
     clipboard: { copyText: text => navigator.clipboard.writeText(text) },
     clock: systemClock,

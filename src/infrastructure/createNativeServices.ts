@@ -1,14 +1,16 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import type { AppServices } from '../appServices';
-import { archiveServices } from './archiveServices';
+import { archiver } from './archiver';
 import { backButton } from './backButton';
 import { clipboard } from './clipboard';
 import { consoleLogger } from './consoleLogger';
 import { deviceSettings } from './deviceSettings';
-import { createDocumentServices } from './documents/documentServices';
+import { documentPicker } from './documents/documentPicker';
+import { createIncomingFiles } from './documents/incomingFiles';
 import { fileStore } from './fileStore';
 import { HorizontalGradient } from './HorizontalGradient';
-import { imageServices } from './images/imageServices';
+import { imagePicker } from './images/imagePicker';
+import { imageResizer } from './images/imageResizer';
 import { createNotificationCenter } from './notifications/notificationCenter';
 import { createReminderScheduler } from './notifications/reminderScheduler';
 import { shareSheet } from './shareSheet';
@@ -24,9 +26,11 @@ export function createNativeServices(): AppServices {
     reminderScheduler: createReminderScheduler(),
     notificationCenter: createNotificationCenter(),
     fileStore,
-    ...imageServices,
-    ...createDocumentServices(),
-    ...archiveServices,
+    imagePicker,
+    imageResizer,
+    documentPicker,
+    incomingFiles: createIncomingFiles(),
+    archiver,
     shareSheet,
     clipboard,
     clock: systemClock,

@@ -1,9 +1,9 @@
 import { TextInput, View } from 'react-native';
+import { createMemoryArchiver } from '../../dev/services/memoryArchiver';
 import { createMemoryFileStore } from '../../dev/services/memoryFileStore';
 import { createEventQueue } from '../../src/domain/common/eventQueue';
 import { systemClock } from '../../src/infrastructure/systemClock';
 import { LOCALE } from '../factories';
-import { createFakeArchiveServices } from './fakeArchiveServices';
 import { createFakeDocumentServices } from './fakeDocumentServices';
 import { createFakeImageServices } from './fakeImageServices';
 import { createFakeKeyValueStore } from './fakeKeyValueStore';
@@ -67,7 +67,7 @@ export function createFakeServices({
     fileStore,
     ...createFakeImageServices(fileStore),
     ...createFakeDocumentServices(fileStore),
-    ...createFakeArchiveServices(fileStore),
+    archiver: createMemoryArchiver(fileStore),
     shareSheet: createFakeShareSheet(fileStore),
     clipboard: { copyText: jest.fn().mockResolvedValue(undefined) },
     clock: systemClock,

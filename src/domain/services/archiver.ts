@@ -25,7 +25,3 @@ export interface Archiver {
     options: TaskOptions,
   ): Promise<void>;
 }
-
-export interface ArchiveServices {
-  archiver: Archiver;
-}

@@ -18,8 +18,3 @@ export interface IncomingFiles {
   /** Also reports files from before the subscription, such as a cold start. Returns the unsubscribe function. */
   subscribeToFiles(listener: (file: IncomingFile) => void): () => void;
 }
-
-export interface DocumentServices {
-  documentPicker: DocumentPicker;
-  incomingFiles: IncomingFiles;
-}

@@ -39,8 +39,3 @@ export interface ImageResizer {
   /** Writes an upright copy without metadata, and never upscales. Rejects if `file` is unreadable. */
   resizeImage(file: ImageFile, options: ResizeOptions): Promise<ResizedImage>;
 }
-
-export interface ImageServices {
-  imagePicker: ImagePicker;
-  imageResizer: ImageResizer;
-}

@@ -1,5 +1,5 @@
 import { listContents, subscribe, unzip, zip } from 'react-native-zip-archive';
-import { archiveServices } from './archiveServices';
+import { archiver } from './archiver';
 
 jest.mock('react-native-zip-archive', () => ({
   BEST_SPEED: 1,
@@ -9,7 +9,6 @@ jest.mock('react-native-zip-archive', () => ({
   zip: jest.fn(),
 }));
 
-const { archiver } = archiveServices;
 const { signal } = new AbortController();
 const subscription = { remove: jest.fn() };
 

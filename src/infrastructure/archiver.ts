@@ -6,7 +6,7 @@ import {
   zip,
 } from 'react-native-zip-archive';
 import type { TaskOptions } from '../domain/common/longTasks';
-import type { Archiver, ArchiveServices } from '../domain/services/archiver';
+import type { Archiver } from '../domain/services/archiver';
 
 /** The library runs one operation at a time, and has one progress event for all of them. */
 async function runWithProgress(
@@ -21,7 +21,7 @@ async function runWithProgress(
   }
 }
 
-const archiver: Archiver = {
+export const archiver: Archiver = {
   createArchive: (sourceDirectory, archivePath, { signal, onProgress }) =>
     runWithProgress(
       () =>
@@ -55,5 +55,3 @@ const archiver: Archiver = {
       onProgress,
     ),
 };
-
-export const archiveServices: ArchiveServices = { archiver };
