@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { pressButton } from './preview';
+import { pressButton, pickFiles } from './preview';
 
 /** Shares the open session, returns to it, and resolves with the text of the file. */
 export async function shareSessionFile(page) {
@@ -17,11 +17,7 @@ export async function shareSessionFile(page) {
 
 /** Picks a file whose name and type a messenger has replaced. */
 export async function pickFile(page, text) {
-  const [fileChooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    pressButton(page, 'Import file'),
-  ]);
-  await fileChooser.setFiles({
+  await pickFiles(page, 'Import file', {
     name: 'DOC-20270610-0001.bin',
     mimeType: 'application/octet-stream',
     buffer: Buffer.from(text),

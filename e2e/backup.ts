@@ -9,9 +9,3 @@ export async function exportBackup(page) {
   await pressButton(page, 'Done');
   return (await download).path();
 }
-
-export async function pickBackup(page, buttonName, file) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, buttonName);
-  await (await fileChooser).setFiles(file);
-}

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { getControl } from './preview';
+import { getControl, pickFiles } from './preview';
 
 export const UNREADABLE_FILE = {
   name: 'broken.jpg',
@@ -43,9 +43,5 @@ export async function chooseLibraryFiles(page, files) {
   const libraryButton = getControl(page, 'button', 'Choose from library');
   // An earlier click would scroll the sheet's container while the sheet is still opening.
   await expect(libraryButton).toBeInViewport({ ratio: 1 });
-  const [fileChooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    libraryButton.click(),
-  ]);
-  await fileChooser.setFiles(files);
+  await pickFiles(page, 'Choose from library', files);
 }

@@ -96,3 +96,10 @@ export function getFireTimes(page) {
 export function getShareRequests(page) {
   return page.evaluate(() => window.devTools.getShareRequests());
 }
+
+/** Presses the button `buttonName`, and answers the file chooser that it opens. */
+export async function pickFiles(page, buttonName, files) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, buttonName);
+  await (await fileChooser).setFiles(files);
+}

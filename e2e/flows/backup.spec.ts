@@ -2,11 +2,12 @@ import { expect } from '@playwright/test';
 import { strFromU8, unzipSync } from 'fflate';
 import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
-import { exportBackup, pickBackup } from '../backup';
+import { exportBackup } from '../backup';
 import {
   getFireTimes,
   getVisibleText,
   openPreview,
+  pickFiles,
   pressButton,
   pressDialogButton,
   test,
@@ -45,7 +46,7 @@ test('export, delete all and restore bring back records, images and reminders', 
   await pressButton(page, 'Delete everything');
   await expect.poll(() => getFireTimes(page)).toEqual([]);
 
-  await pickBackup(page, /^Import backup/, archivePath);
+  await pickFiles(page, /^Import backup/, archivePath);
   await pressButton(page, 'Restore backup');
   await pressDialogButton(page, 'Replace and restore');
 
@@ -59,11 +60,7 @@ test('export, delete all and restore bring back records, images and reminders', 
 test('a backup restores from Welcome on a new phone', async ({ page }) => {
   await openPreview(page, '');
 
-  await pickBackup(
-    page,
-    'Restore from a backup',
-    'test/fixtures/v1/backup.zip',
-  );
+  await pickFiles(page, 'Restore from a backup', 'test/fixtures/v1/backup.zip');
   await pressButton(page, 'Restore backup');
 
   await expect(getVisibleText(page, 'Rose, Dolch; Teil 2')).toBeVisible();

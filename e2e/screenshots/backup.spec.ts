@@ -1,10 +1,11 @@
 import { unzipSync, zipSync } from 'fflate';
 import { readFileSync } from 'node:fs';
-import { exportBackup, pickBackup } from '../backup';
+import { exportBackup } from '../backup';
 import { captureScreen, scrollContent } from '../captureScreen';
 import {
   openPreview,
   openTab,
+  pickFiles,
   pressButton,
   pressDialogButton,
   test,
@@ -54,7 +55,7 @@ test('export failure', async ({ page }) => {
 
 test('restore', async ({ page }) => {
   await openPreview(page, 'seed=artist');
-  await pickBackup(page, /^Import backup/, await exportBackup(page));
+  await pickFiles(page, /^Import backup/, await exportBackup(page));
   await captureScreen(page, 'backup-restore');
   await pressButton(page, 'Restore backup');
   await captureScreen(page, 'backup-restore-confirmation');
@@ -72,9 +73,9 @@ test('restore', async ({ page }) => {
 test('restore problems', async ({ page }) => {
   const files = unzipSync(readFileSync(ARCHIVE_PATH));
   await openPreview(page, 'seed=fresh&storage=failing');
-  await pickBackup(page, 'Restore from a backup', createZipFile([]));
+  await pickFiles(page, 'Restore from a backup', createZipFile([]));
   await captureScreen(page, 'backup-restore-refused');
-  await pickBackup(
+  await pickFiles(
     page,
     'Choose another file',
     createZipFile(zipSync({ 'data.json': files['data.json'] })),

@@ -1,10 +1,9 @@
-import { useRef } from 'react';
 import { findExistingImages, shareImages } from '../../data/files/shareImages';
 import type { StoredImage } from '../../domain/entities/image';
 import { showNotice } from '../components/common/Notice';
 import { imageMessages } from '../i18n/imageMessages';
 import { useServices } from '../store/storeContext';
-import { useRunAction } from './useRunAction';
+import { useRunExclusiveAction } from './useRunExclusiveAction';
 
 type ShareImages = (
   images: readonly StoredImage[],
@@ -14,8 +13,7 @@ type ShareImages = (
 /** Shares images in order, without those whose file is missing. Problems are shown as notices. */
 export function useShareImages(): ShareImages {
   const services = useServices();
-  const runAction = useRunAction();
-  const isSharingRef = useRef(false);
+  const runAction = useRunExclusiveAction();
 
   const shareExistingImages: ShareImages = async (images, message) => {
     const existingImages = await findExistingImages(services.fileStore, images);
@@ -28,14 +26,8 @@ export function useShareImages(): ShareImages {
     }
   };
 
-  return async (images, message) => {
-    if (isSharingRef.current) {
-      return;
-    }
-    isSharingRef.current = true;
-    await runAction(() => shareExistingImages(images, message), {
+  return (images, message) =>
+    runAction(() => shareExistingImages(images, message), {
       failure: imageMessages.shareFailed,
     });
-    isSharingRef.current = false;
-  };
 }

@@ -11,8 +11,6 @@ export type StudioRoutes = {
   DepositsDue: undefined;
   DefaultCurrency: undefined;
   AppointmentCurrency: { currencyCode: string };
-  /** Extends the editor's parameters with the result of `AppointmentCurrency`. */
-  AppointmentEditor: { selectedCurrencyCode?: string };
 };
 
 export function renderStudioScreens({ modal }: ScreenOptions): ReactNode {

@@ -8,11 +8,11 @@ import {
   writeArchive,
   type WrittenArchive,
 } from '../../data/archive/writeArchive';
-import { deleteUnreferencedFiles } from '../../data/files/imageFiles';
 import { markExported, type Backup } from '../../domain/backup/exportStatus';
 import { deleteAllData } from '../../domain/backup/userRecords';
 import type { TaskOptions } from '../../domain/common/longTasks';
 import type { AppStore } from './appStore';
+import { createImageActions } from './imageActions';
 
 interface BackupActions {
   /** Writes an archive to the cache. It counts as an export only after `markExported`. */
@@ -30,21 +30,10 @@ interface BackupActions {
   deleteAllData(): Promise<void>;
 }
 
-export function createBackupActions({
-  state,
-  services,
-  commitUpdate,
-  replaceData,
-}: AppStore): BackupActions {
+export function createBackupActions(store: AppStore): BackupActions {
+  const { state, services, commitUpdate, replaceData } = store;
   const { clock, documentPicker, fileStore, logger, shareSheet } = services;
-
-  async function deleteRemainingImages(): Promise<void> {
-    await deleteUnreferencedFiles(
-      fileStore,
-      await fileStore.listFileNames(fileStore.imageDirectory),
-      state.getState().data,
-    );
-  }
+  const { deleteOrphanedFiles } = createImageActions(store);
 
   return {
     writeArchive: (options = {}) =>
@@ -69,7 +58,7 @@ export function createBackupActions({
     async deleteAllData() {
       await replaceData(deleteAllData(state.getState().data));
       await Promise.all([
-        deleteRemainingImages(),
+        deleteOrphanedFiles(),
         fileStore.clearCache(),
         services.notificationCenter.clearDeliveredNotifications(),
       ]);

@@ -1,10 +1,10 @@
 import { shallow } from 'zustand/shallow';
 import { shareTextFile } from '../../data/files/cacheFiles';
-import { deleteUnreferencedFiles } from '../../data/files/imageFiles';
 import { NewerFormatError } from '../../data/storage/migrations';
 import type { ReminderTarget } from '../../domain/entities/reminder';
 import { readClock } from './appState';
 import type { AppStore } from './appStore';
+import { createImageActions } from './imageActions';
 
 interface LifecycleActions {
   /** Never rejects: a failure sets `loadStatus`. */
@@ -15,18 +15,10 @@ interface LifecycleActions {
   shareRawData(): Promise<void>;
 }
 
-export function createLifecycleActions({
-  state,
-  services,
-  repository,
-  rebuildReminders,
-}: AppStore): LifecycleActions {
+export function createLifecycleActions(store: AppStore): LifecycleActions {
+  const { state, services, repository, rebuildReminders } = store;
   const { clock, deviceSettings, fileStore, logger } = services;
-
-  async function deleteOrphanedFiles(): Promise<void> {
-    const fileNames = await fileStore.listFileNames(fileStore.imageDirectory);
-    await deleteUnreferencedFiles(fileStore, fileNames, state.getState().data);
-  }
+  const { deleteOrphanedFiles } = createImageActions(store);
 
   return {
     async launchApp() {

@@ -1,10 +1,7 @@
-import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import type { PlanOverview } from '../../../domain/aftercare/planOverview';
 import { usePlanCommands } from '../../hooks/usePlanCommands';
-import { commonMessages } from '../../i18n/commonMessages';
-import { MenuButton } from '../common/MenuButton';
+import { RecordMenu } from '../common/RecordMenu';
 
 interface PlanMenuProps {
   overview: PlanOverview;
@@ -13,17 +10,10 @@ interface PlanMenuProps {
 export const PlanMenu = ({ overview }: PlanMenuProps): ReactNode => {
   const { editPlan, deletePlan } = usePlanCommands(overview.plan.id);
   return (
-    <MenuButton
+    <RecordMenu
       title={overview.piece.title}
-      items={[
-        { icon: Pencil, title: commonMessages.edit, onPress: editPlan },
-        {
-          icon: Trash,
-          title: commonMessages.delete,
-          isDestructive: true,
-          onPress: deletePlan,
-        },
-      ]}
+      onEdit={editPlan}
+      onDelete={deletePlan}
     />
   );
 };

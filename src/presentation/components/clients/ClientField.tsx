@@ -1,9 +1,10 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
 import User from 'lucide-react-native/icons/user';
 import type { ReactNode } from 'react';
 import { useClient } from '../../hooks/useClient';
 import { useClientHistory } from '../../hooks/useClientHistory';
-import { useClientPicker } from '../../hooks/useClientPicker';
 import type { FieldBinding } from '../../hooks/useEditorForm';
+import { usePickerResult } from '../../hooks/usePickerResult';
 import { clientMessages } from '../../i18n/clientMessages';
 import { Field } from '../common/Field';
 import { FieldMessage } from '../common/FieldMessage';
@@ -17,7 +18,15 @@ export const ClientField = ({
 }: FieldBinding<string | undefined>): ReactNode => {
   const client = useClient(value);
   const history = useClientHistory(client);
-  const openPicker = useClientPicker(value, onChange);
+  const navigation = useNavigation();
+  const route = useRoute();
+  usePickerResult('client', onChange);
+
+  const openPicker = (): void =>
+    navigation.navigate('ClientPicker', {
+      callerRouteName: route.name,
+      selectedClientId: value,
+    });
 
   return (
     <Field label={clientMessages.client} error={error}>

@@ -1,11 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import type { Client } from '../../../domain/entities/client';
 import { useDeleteClient } from '../../hooks/useDeleteClient';
-import { commonMessages } from '../../i18n/commonMessages';
-import { MenuButton } from '../common/MenuButton';
+import { RecordMenu } from '../common/RecordMenu';
 
 interface ClientMenuProps {
   client: Client;
@@ -18,17 +15,10 @@ export const ClientMenu = ({ client }: ClientMenuProps): ReactNode => {
     navigation.navigate('ClientEditor', { clientId: client.id });
 
   return (
-    <MenuButton
+    <RecordMenu
       title={client.name}
-      items={[
-        { icon: Pencil, title: commonMessages.edit, onPress: editClient },
-        {
-          icon: Trash,
-          title: commonMessages.delete,
-          isDestructive: true,
-          onPress: deleteClient,
-        },
-      ]}
+      onEdit={editClient}
+      onDelete={deleteClient}
     />
   );
 };

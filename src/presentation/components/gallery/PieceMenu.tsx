@@ -1,9 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Droplets from 'lucide-react-native/icons/droplets';
-import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import Trash from 'lucide-react-native/icons/trash';
 import User from 'lucide-react-native/icons/user';
 import type { ReactNode } from 'react';
 import { sortByStart } from '../../../domain/appointments/appointmentQueries';
@@ -17,7 +15,7 @@ import { galleryMessages } from '../../i18n/galleryMessages';
 import { selectIsArtist } from '../../store/appState';
 import { createGalleryActions } from '../../store/galleryActions';
 import { useActions, useAppState } from '../../store/storeContext';
-import { MenuButton } from '../common/MenuButton';
+import { RecordMenu } from '../common/RecordMenu';
 
 const messages = galleryMessages.detail;
 
@@ -56,14 +54,11 @@ export const PieceMenu = ({ piece, photoCount }: PieceMenuProps): ReactNode => {
   };
 
   return (
-    <MenuButton
+    <RecordMenu
       title={piece.title}
+      onEdit={() => navigate('PieceEditor', { pieceId })}
+      onDelete={handleDelete}
       items={[
-        {
-          icon: Pencil,
-          title: commonMessages.edit,
-          onPress: () => navigate('PieceEditor', { pieceId }),
-        },
         isHealed(piece) && {
           icon: RotateCcw,
           title: messages.markHealing,
@@ -88,12 +83,6 @@ export const PieceMenu = ({ piece, photoCount }: PieceMenuProps): ReactNode => {
             title: messages.openClient,
             onPress: () => navigate('ClientDetail', { clientId }),
           },
-        {
-          icon: Trash,
-          title: commonMessages.delete,
-          isDestructive: true,
-          onPress: handleDelete,
-        },
       ]}
     />
   );

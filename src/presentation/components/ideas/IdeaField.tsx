@@ -1,12 +1,12 @@
-import { useNavigation, useRoute } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import PenTool from 'lucide-react-native/icons/pen-tool';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { findById } from '../../../domain/common/records';
 import type { FieldBinding } from '../../hooks/useEditorForm';
+import { usePickerResult } from '../../hooks/usePickerResult';
 import { ideaMessages } from '../../i18n/ideaMessages';
-import type { ScreenProps } from '../../navigation/routes';
 import { useAppState } from '../../store/storeContext';
 import { Card } from '../common/Card';
 import { Field } from '../common/Field';
@@ -14,22 +14,7 @@ import { IconButton } from '../common/IconButton';
 import { PickerButton } from '../common/PickerButton';
 import { IdeaRow } from './IdeaRow';
 
-type EditorProps = ScreenProps<'AppointmentEditor'>;
-
 const messages = ideaMessages.link;
-
-/** Calls `onPick` with each `ideaId` that the picker screen writes to the editor's route. */
-function usePickedIdea(onPick: (ideaId: string) => void): void {
-  const navigation = useNavigation<EditorProps['navigation']>();
-  const { ideaId } = useRoute<EditorProps['route']>().params;
-  const handlePick = useEffectEvent(onPick);
-  useEffect(() => {
-    if (ideaId !== undefined) {
-      handlePick(ideaId);
-      navigation.setParams({ ideaId: undefined });
-    }
-  }, [ideaId, navigation]);
-}
 
 export const IdeaField = ({
   value,
@@ -37,7 +22,7 @@ export const IdeaField = ({
 }: FieldBinding<string | undefined>): ReactNode => {
   const navigation = useNavigation();
   const ideas = useAppState(state => state.data.ideas);
-  usePickedIdea(onChange);
+  usePickerResult('idea', onChange);
   if (ideas.length === 0) {
     return null;
   }

@@ -1,15 +1,12 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Copy from 'lucide-react-native/icons/copy';
 import Images from 'lucide-react-native/icons/images';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import type { Idea } from '../../../domain/entities/idea';
 import { useIdeaCommands } from '../../hooks/useIdeaCommands';
 import { useIdeaReferences } from '../../hooks/useIdeaReferences';
-import { commonMessages } from '../../i18n/commonMessages';
 import { ideaMessages } from '../../i18n/ideaMessages';
-import { MenuButton } from '../common/MenuButton';
+import { RecordMenu } from '../common/RecordMenu';
 
 interface IdeaMenuProps {
   idea: Idea;
@@ -20,14 +17,11 @@ export const IdeaMenu = ({ idea }: IdeaMenuProps): ReactNode => {
   const hasReferences = useIdeaReferences(idea.id).length > 0;
   const { share, detail } = ideaMessages;
   return (
-    <MenuButton
+    <RecordMenu
       title={idea.title}
+      onEdit={commands.editIdea}
+      onDelete={commands.deleteIdea}
       items={[
-        {
-          icon: Pencil,
-          title: commonMessages.edit,
-          onPress: commands.editIdea,
-        },
         hasReferences && {
           icon: Images,
           title: share.imagesOnly,
@@ -44,12 +38,6 @@ export const IdeaMenu = ({ idea }: IdeaMenuProps): ReactNode => {
           icon: CircleCheck,
           title: detail.markDone,
           onPress: commands.markIdeaDone,
-        },
-        {
-          icon: Trash,
-          title: commonMessages.delete,
-          isDestructive: true,
-          onPress: commands.deleteIdea,
         },
       ]}
     />

@@ -1,30 +1,21 @@
-import { useNavigation, useRoute } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import Coins from 'lucide-react-native/icons/coins';
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import type { FieldBinding } from '../../hooks/useEditorForm';
+import { usePickerResult } from '../../hooks/usePickerResult';
 import { paymentMessages } from '../../i18n/paymentMessages';
-import type { ScreenProps } from '../../navigation/routes';
 import { Field } from '../common/Field';
 import { PickerButton } from '../common/PickerButton';
 
 const messages = paymentMessages.currency;
 
-/** For the appointment editor, to which the picker returns `selectedCurrencyCode`. */
 export const CurrencyField = ({
   value,
   onChange,
 }: FieldBinding<string>): ReactNode => {
   const navigation = useNavigation();
-  const { selectedCurrencyCode } =
-    useRoute<ScreenProps<'AppointmentEditor'>['route']>().params;
-
-  const handleSelect = useEffectEvent(onChange);
-  useEffect(() => {
-    if (selectedCurrencyCode) {
-      handleSelect(selectedCurrencyCode);
-    }
-  }, [selectedCurrencyCode]);
+  usePickerResult('currency', onChange);
 
   const handlePress = (): void => {
     Keyboard.dismiss();

@@ -5,8 +5,8 @@ import { EditorScreen } from '../../components/common/EditorScreen';
 import { TextField } from '../../components/common/TextField';
 import { CLIENT_SCHEMA, getClientValues } from '../../forms/clientForm';
 import { useClient } from '../../hooks/useClient';
-import { createClientSelectionAction } from '../../hooks/useClientPicker';
 import { useEditorForm } from '../../hooks/useEditorForm';
+import { createPickerResultAction } from '../../hooks/usePickerResult';
 import { clientMessages } from '../../i18n/clientMessages';
 import type { ScreenProps } from '../../navigation/routes';
 import { createClientActions } from '../../store/clientActions';
@@ -26,7 +26,7 @@ export const ClientEditorScreen = ({
   const handleSaved = (): void => {
     if (callerRouteName !== undefined) {
       navigation.dispatch(
-        createClientSelectionAction(callerRouteName, clientId),
+        createPickerResultAction(callerRouteName, 'client', clientId),
       );
     } else if (savedClient) {
       navigation.goBack();

@@ -10,7 +10,7 @@ import { CardRow } from '../../components/common/CardRow';
 import { RowGroup } from '../../components/common/RowGroup';
 import { Screen } from '../../components/common/Screen';
 import { SearchField } from '../../components/common/SearchField';
-import { createClientSelectionAction } from '../../hooks/useClientPicker';
+import { createPickerResultAction } from '../../hooks/usePickerResult';
 import { useSearch } from '../../hooks/useSearch';
 import { clientMessages } from '../../i18n/clientMessages';
 import type { ScreenProps } from '../../navigation/routes';
@@ -28,7 +28,7 @@ export const ClientPickerScreen = ({
   const handleSelect = useCallback(
     (clientId?: string): void =>
       navigation.dispatch(
-        createClientSelectionAction(callerRouteName, clientId),
+        createPickerResultAction(callerRouteName, 'client', clientId),
       ),
     [callerRouteName, navigation],
   );

@@ -4,6 +4,7 @@ import { Card } from '../../components/common/Card';
 import { Screen } from '../../components/common/Screen';
 import { IdeaRow } from '../../components/ideas/IdeaRow';
 import { IdeaSearch } from '../../components/ideas/IdeaSearch';
+import { createPickerResultAction } from '../../hooks/usePickerResult';
 import { useSearch } from '../../hooks/useSearch';
 import { ideaMessages } from '../../i18n/ideaMessages';
 import type { ScreenProps } from '../../navigation/routes';
@@ -16,7 +17,9 @@ export const IdeaPickerScreen = ({
 }: ScreenProps<'IdeaPicker'>): ReactNode => {
   const search = useSearch();
   const handlePick = (ideaId: string): void =>
-    navigation.popTo('AppointmentEditor', { ideaId }, { merge: true });
+    navigation.dispatch(
+      createPickerResultAction('AppointmentEditor', 'idea', ideaId),
+    );
 
   return (
     <Screen title={ideaMessages.link.choose}>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { CurrencyPicker } from '../../components/payments/CurrencyPicker';
+import { createPickerResultAction } from '../../hooks/usePickerResult';
 import { paymentMessages } from '../../i18n/paymentMessages';
 import type { ScreenProps } from '../../navigation/routes';
 
@@ -10,11 +11,9 @@ export const AppointmentCurrencyScreen = ({
   <CurrencyPicker
     selectedCode={route.params.currencyCode}
     hint={paymentMessages.currency.sessionHint}
-    onSelect={selectedCurrencyCode =>
-      navigation.popTo(
-        'AppointmentEditor',
-        { selectedCurrencyCode },
-        { merge: true },
+    onSelect={currencyCode =>
+      navigation.dispatch(
+        createPickerResultAction('AppointmentEditor', 'currency', currencyCode),
       )
     }
   />
