@@ -15,6 +15,7 @@ import { imageMessages } from '../i18n/imageMessages';
 import { createImageActions } from '../store/imageActions';
 import { useActions, useServices } from '../store/storeContext';
 import { useDialog } from './useDialog';
+import { usePickImages } from './usePickImages';
 import { useRunAction } from './useRunAction';
 
 /** Retry is the cancel choice, so that Android's back button cannot discard a camera photo. */
@@ -56,6 +57,7 @@ export function useImageImport({
   const services = useServices();
   const { deleteUnsavedImages } = useActions(createImageActions);
   const { askConfirmation } = useDialog();
+  const pickImages = usePickImages();
   const runAction = useRunAction();
   const [isBusy, setIsBusy] = useState(false);
   const [progress, setProgress] = useState<ImportProgress>();
@@ -111,10 +113,7 @@ export function useImageImport({
   async function pickAndImport(source: ImageSource): Promise<void> {
     abortControllerRef.current = new AbortController();
     const { signal } = abortControllerRef.current;
-    const { files, refusal } = await services.imagePicker.pickImages(
-      source,
-      remainingCount,
-    );
+    const { files, refusal } = await pickImages(source, remainingCount);
     if (refusal) {
       setRefusedSource({ source, refusal });
     } else if (files.length > 0) {

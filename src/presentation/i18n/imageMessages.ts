@@ -43,6 +43,8 @@ export const imageMessages = {
   formatPartialImport,
   formatLimitReached: (maxCount: number): string =>
     `The limit is ${maxCount} images. Remove one to add another.`,
+  editorRestored:
+    'Your phone closed Stipple while the camera was open. Your edits are back; please take the photo again.',
   pickFailed: 'Couldn’t get the images. Try again, or choose others.',
   saveFailure: {
     title: 'Couldn’t save',

@@ -4,6 +4,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useNotificationPresses } from '../hooks/useNotificationPresses';
+import { useReopenSuspendedEditor } from '../hooks/useReopenSuspendedEditor';
 import { AftercareScreen } from '../screens/aftercare/AftercareScreen';
 import { AppointmentsScreen } from '../screens/appointments/AppointmentsScreen';
 import { ClientsScreen } from '../screens/clients/ClientsScreen';
@@ -23,6 +24,7 @@ function renderTabBar(props: BottomTabBarProps): ReactNode {
 
 export const TabNavigator = (): ReactNode => {
   const isArtist = useAppState(selectIsArtist);
+  useReopenSuspendedEditor();
   useNotificationPresses();
   return (
     <Tabs.Navigator

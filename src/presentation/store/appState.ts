@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 import type { AppServices } from '../../appServices';
+import type { SuspendedEditor } from '../../data/storage/suspendedEditor';
 import { getLocalDate } from '../../domain/common/dates';
 import { EMPTY_APP_DATA, type AppData } from '../../domain/entities/appData';
 import type { CalendarDate, Instant } from '../../domain/entities/time';
@@ -18,6 +19,8 @@ export interface AppState {
   notificationPermission?: NotificationPermission;
   canScheduleExactAlarms: boolean;
   hasReminderError: boolean;
+  /** Left by the previous process, until it has been reopened. */
+  suspendedEditor?: SuspendedEditor;
 }
 
 export type AppStateStore = StoreApi<AppState>;

@@ -1,6 +1,7 @@
 import { shallow } from 'zustand/shallow';
 import { shareTextFile } from '../../data/files/cacheFiles';
 import { NewerFormatError } from '../../data/storage/migrations';
+import { readSuspendedEditor } from '../../data/storage/suspendedEditor';
 import type { ReminderTarget } from '../../domain/entities/reminder';
 import { readClock } from './appState';
 import type { AppStore } from './appStore';
@@ -17,30 +18,35 @@ interface LifecycleActions {
 
 export function createLifecycleActions(store: AppStore): LifecycleActions {
   const { state, services, repository, rebuildReminders } = store;
-  const { clock, deviceSettings, fileStore, logger } = services;
+  const { clock, deviceSettings, fileStore, keyValueStore, logger } = services;
   const { deleteOrphanedFiles } = createImageActions(store);
 
   return {
     async launchApp() {
       try {
-        const [data] = await Promise.all([
+        const [data, suspendedEditor] = await Promise.all([
           repository.loadData(),
+          readSuspendedEditor(keyValueStore).catch(logger.logError),
           fileStore.prepareDirectories().catch(logger.logError),
           fileStore.clearCache().catch(logger.logError),
         ]);
-        state.setState({ data, loadStatus: 'ready' });
+        state.setState({
+          data,
+          suspendedEditor: suspendedEditor ?? undefined,
+          loadStatus: 'ready',
+        });
+        await Promise.all([
+          rebuildReminders(),
+          // No record refers to a suspended editor's images yet.
+          !suspendedEditor && deleteOrphanedFiles().catch(logger.logError),
+        ]);
       } catch (error) {
         logger.logError(error);
         state.setState({
           loadStatus:
             error instanceof NewerFormatError ? 'newerFormat' : 'unreadable',
         });
-        return;
       }
-      await Promise.all([
-        rebuildReminders(),
-        deleteOrphanedFiles().catch(logger.logError),
-      ]);
     },
 
     resumeApp() {

@@ -10,6 +10,7 @@ import { Field } from '../common/Field';
 import { OptionChips } from '../common/OptionChips';
 import { TextField } from '../common/TextField';
 import { PlacementField } from '../ideas/PlacementField';
+import { SuspendableEditor } from '../images/SuspendableEditor';
 import { NewPhotosField } from './NewPhotosField';
 
 const messages = galleryMessages.editor;
@@ -42,7 +43,11 @@ export const PieceFields = ({ form, isNew }: PieceFieldsProps): ReactNode => {
         autoFocus={isNew}
         {...bindField('title')}
       />
-      {isNew && <NewPhotosField {...bindField('images')} />}
+      {isNew && (
+        <SuspendableEditor form={form} images={values.images}>
+          <NewPhotosField {...bindField('images')} />
+        </SuspendableEditor>
+      )}
       {isArtist && <ClientField {...bindField('clientId')} />}
       <PlacementField {...bindField('placement')} />
       <Field label={messages.sessionDate} hint={messages.sessionDateHint}>

@@ -9,6 +9,7 @@ import { PlacementField } from '../../components/ideas/PlacementField';
 import { ReferencesField } from '../../components/ideas/ReferencesField';
 import { SizeField } from '../../components/ideas/SizeField';
 import { StyleField } from '../../components/ideas/StyleField';
+import { SuspendableEditor } from '../../components/images/SuspendableEditor';
 import { IDEA_SCHEMA, getIdeaValues } from '../../forms/ideaForm';
 import { useEditorForm } from '../../hooks/useEditorForm';
 import { useIdeaReferences } from '../../hooks/useIdeaReferences';
@@ -51,7 +52,9 @@ export const IdeaEditorScreen = ({
         autoFocus={isNew}
         {...bindField('title')}
       />
-      <ReferencesField {...bindField('references')} />
+      <SuspendableEditor form={form} images={values.references}>
+        <ReferencesField {...bindField('references')} />
+      </SuspendableEditor>
       <TextField
         label={messages.description}
         hint={messages.descriptionHint}
