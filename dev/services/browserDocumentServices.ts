@@ -40,6 +40,10 @@ export function createBrowserDocumentServices(
         return true;
       },
     },
-    incomingFiles: { subscribeToFiles: droppedFiles.subscribe },
+    incomingFiles: {
+      subscribeToFiles: droppedFiles.subscribe,
+      // A browser makes no copy of a dropped file.
+      deleteUnreadFiles: () => Promise.resolve(),
+    },
   };
 }

@@ -1,4 +1,4 @@
-import { get, set } from 'idb-keyval';
+import { clear, set, values } from 'idb-keyval';
 import { memoizeByReference } from '../../src/domain/common/memoizeByReference';
 import {
   createMemoryFileStore,
@@ -11,7 +11,8 @@ export interface BrowserFileStore extends MemoryFileStore {
   persistImages(): Promise<void>;
 }
 
-const IMAGES_KEY = 'images';
+/** Chromium limits the size of one IndexedDB value. */
+const FILES_PER_VALUE = 2000;
 const UNDECODABLE_IMAGE_URI = 'data:image/jpeg;base64,';
 
 const getObjectUrl = memoizeByReference((bytes: FileBytes) =>
@@ -21,8 +22,8 @@ const getObjectUrl = memoizeByReference((bytes: FileBytes) =>
 export async function createBrowserFileStore(): Promise<BrowserFileStore> {
   const fileStore = createMemoryFileStore();
   const { files, imageDirectory } = fileStore;
-  for (const [path, bytes] of (await get<[string, FileBytes][]>(IMAGES_KEY)) ??
-    []) {
+  const storedValues = await values<[string, FileBytes][]>();
+  for (const [path, bytes] of storedValues.flat()) {
     files.set(path, bytes);
   }
 
@@ -32,10 +33,14 @@ export async function createBrowserFileStore(): Promise<BrowserFileStore> {
       const bytes = files.get(path);
       return bytes ? getObjectUrl(bytes) : UNDECODABLE_IMAGE_URI;
     },
-    persistImages: () =>
-      set(
-        IMAGES_KEY,
-        [...files].filter(([path]) => path.startsWith(imageDirectory)),
-      ),
+    async persistImages() {
+      const images = [...files].filter(([path]) =>
+        path.startsWith(imageDirectory),
+      );
+      await clear();
+      for (let index = 0; index < images.length; index += FILES_PER_VALUE) {
+        await set(index, images.slice(index, index + FILES_PER_VALUE));
+      }
+    },
   };
 }

@@ -39,6 +39,7 @@ export function createFakeDocumentServices(fileStore) {
       openFile: content =>
         openedFiles.emitEvent({ copyToCache: () => writeToCache(content) }),
       subscribeToFiles: openedFiles.subscribe,
+      deleteUnreadFiles: jest.fn().mockResolvedValue(undefined),
     },
   };
 }

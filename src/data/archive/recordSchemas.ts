@@ -110,7 +110,9 @@ export const RECORD_SCHEMAS: Record<UserCollectionName, Joi.ObjectSchema> = {
     importedNotes: TEXT,
     aftercareInstructions: TEXT,
     updatedAt: INSTANT.required(),
-  }),
+  })
+    .with('priceMinorUnits', 'currencyCode')
+    .with('depositMinorUnits', ['currencyCode', 'depositStatus']),
   ideas: createRecordSchema<Idea>({
     id: ID.required(),
     title: TEXT.required(),

@@ -17,4 +17,6 @@ export interface IncomingFile {
 export interface IncomingFiles {
   /** Also reports files from before the subscription, such as a cold start. Returns the unsubscribe function. */
   subscribeToFiles(listener: (file: IncomingFile) => void): () => void;
+  /** Deletes the copies that the system made of files that were never read. */
+  deleteUnreadFiles(): Promise<void>;
 }

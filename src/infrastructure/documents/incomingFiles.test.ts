@@ -2,6 +2,7 @@ import { Linking, Platform } from 'react-native';
 import { fileStore } from '../fileStore';
 import { createIncomingFiles } from './incomingFiles';
 
+jest.mock('react-native-fs', () => ({ DocumentDirectoryPath: '/Documents' }));
 jest.mock('../fileStore', () => ({
   fileStore:
     require('../../../dev/services/memoryFileStore').createMemoryFileStore(),
@@ -55,4 +56,13 @@ test('copies the undecoded content URI and keeps the original on Android', async
     'content://files/raw%3A7',
     path,
   ]);
+});
+
+test('deletes the files that remain in the Inbox directory', async () => {
+  await fileStore.createDirectory('/Documents/Inbox');
+  await fileStore.writeText('/Documents/Inbox/session.json', '{}');
+
+  await createIncomingFiles().deleteUnreadFiles();
+
+  expect(fileStore.files.size).toBe(0);
 });

@@ -1,4 +1,5 @@
 import { Linking, Platform } from 'react-native';
+import RNFS from 'react-native-fs';
 import { createEventQueue } from '../../domain/common/eventQueue';
 import type {
   IncomingFile,
@@ -37,5 +38,8 @@ export function createIncomingFiles(): IncomingFiles {
       Linking.getInitialURL().then(handleUrl).catch(consoleLogger.logError);
       return files.subscribe(listener);
     },
+
+    deleteUnreadFiles: () =>
+      fileStore.deletePath(`${RNFS.DocumentDirectoryPath}/Inbox`),
   };
 }

@@ -60,6 +60,7 @@ export function createBackupActions(store: AppStore): BackupActions {
       await Promise.all([
         deleteOrphanedFiles(),
         fileStore.clearCache(),
+        services.incomingFiles.deleteUnreadFiles(),
         services.notificationCenter.clearDeliveredNotifications(),
       ]);
     },
