@@ -21,33 +21,37 @@ export function createLifecycleActions(store: AppStore): LifecycleActions {
   const { clock, deviceSettings, fileStore, keyValueStore, logger } = services;
   const { deleteOrphanedFiles } = createImageActions(store);
 
+  async function initializeState(): Promise<void> {
+    const [data] = await Promise.all([
+      repository.loadData(),
+      fileStore.prepareDirectories().catch(logger.logError),
+      fileStore.clearCache().catch(logger.logError),
+    ]);
+    const editor = await readSuspendedEditor(keyValueStore).catch(
+      logger.logError,
+    );
+    state.setState({
+      data,
+      suspendedEditor: editor ?? undefined,
+      loadStatus: 'ready',
+    });
+
+    // No record refers to a suspended editor's images yet.
+    await Promise.all([
+      rebuildReminders(),
+      !editor && deleteOrphanedFiles().catch(logger.logError),
+    ]);
+  }
+
   return {
-    async launchApp() {
-      try {
-        const [data, suspendedEditor] = await Promise.all([
-          repository.loadData(),
-          readSuspendedEditor(keyValueStore).catch(logger.logError),
-          fileStore.prepareDirectories().catch(logger.logError),
-          fileStore.clearCache().catch(logger.logError),
-        ]);
-        state.setState({
-          data,
-          suspendedEditor: suspendedEditor ?? undefined,
-          loadStatus: 'ready',
-        });
-        await Promise.all([
-          rebuildReminders(),
-          // No record refers to a suspended editor's images yet.
-          !suspendedEditor && deleteOrphanedFiles().catch(logger.logError),
-        ]);
-      } catch (error) {
+    launchApp: () =>
+      initializeState().catch(error => {
         logger.logError(error);
         state.setState({
           loadStatus:
             error instanceof NewerFormatError ? 'newerFormat' : 'unreadable',
         });
-      }
-    },
+      }),
 
     resumeApp() {
       const locale = deviceSettings.getLocale();
