@@ -115,3 +115,8 @@ h2 {
 [aria-label^='Reorder '] {
   touch-action: none;
 }
+
+/* A browser would scroll these to reveal a control in a sheet that is still opening. */
+#root div:has([role='dialog']) {
+  overflow: clip !important;
+}
