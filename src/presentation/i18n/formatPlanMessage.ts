@@ -12,7 +12,7 @@ import { formatDate } from './dateFormats';
 
 /** Summarises the article on infection for a client who does not have the app. */
 const WARNING_SIGNS =
-  'Warning signs: see a doctor straight away for pus, fever or chills, or if redness, heat or pain increase or spread.';
+  'Warning signs: see a doctor straight away for pus, fever or chills, or if redness, heat or pain increase or spread. Call emergency services if hot, swollen, painful skin comes with a fever above 38 °C, a fast pulse, confusion or faintness.';
 
 interface PlanMessageInput {
   plan: AftercarePlan;
@@ -60,7 +60,7 @@ export function formatPlanMessage({
         addDays(startDate, dressingDayCount),
         'long',
       )}.`,
-    formatBulletList('Your daily aftercare:', steps),
+    formatBulletList('A suggested daily routine:', steps),
     formatBulletList('Until it has healed, avoid:', [...avoidItems]),
     WARNING_SIGNS,
     settings.displayName,

@@ -16,5 +16,5 @@ export const libraryMessages = {
       'It is the day the text was checked against its sources. It is not a review by a clinician.',
   },
   method:
-    'The articles paraphrase health authorities, hospitals and dermatologists. An AI model wrote them from stored copies of the pages below, most of them excerpts, so a live page may be newer. Where sources disagree, Stipple defers to your artist.',
+    'The articles paraphrase health authorities, hospitals and dermatologists. An AI model wrote them from stored copies of the pages below, most of them excerpts, so a live page may be newer. Where sources disagree, Stipple gives the more cautious advice or defers to your artist.',
 };

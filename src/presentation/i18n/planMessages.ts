@@ -49,7 +49,7 @@ export const planMessages = {
       'Without a client this is your own plan, with daily reminders.',
     template: 'Plan',
     formatTemplateSummary: (lastDayIndex: number): string =>
-      `Daily steps up to day ${lastDayIndex}`,
+      `Stipple’s default routine, up to day ${lastDayIndex}`,
     startDate: 'Start date',
     formatStartHint: (lastDate: string): string =>
       `This is day 0, usually the day of the session. The last day is ${lastDate}.`,

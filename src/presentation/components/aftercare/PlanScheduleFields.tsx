@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { TEMPLATES } from '../../../data/content/templates';
+import { OFFERED_TEMPLATES } from '../../../data/content/templates';
 import { getLastDate } from '../../../domain/aftercare/planDays';
 import type { PlanDraft } from '../../../domain/aftercare/startPlan';
 import { getLastDayIndex } from '../../../domain/aftercare/templateQueries';
@@ -27,7 +27,7 @@ export const PlanScheduleFields = ({
     <>
       <Field label={messages.template}>
         <RowGroup>
-          {TEMPLATES.map(template => (
+          {OFFERED_TEMPLATES.map(template => (
             <CardRow
               key={template.id}
               title={template.title}
