@@ -19,8 +19,9 @@ export function pressButton(name) {
   return pressControl('button', name);
 }
 
+/** Tests run as iOS, where a tab has the role `button`. */
 export function openTab(name) {
-  return pressControl('tab', name);
+  return pressButton(name);
 }
 
 export async function pressMenuItem(name) {

@@ -44,3 +44,10 @@ test.each([
     expect(deviceSettings.isTimeZoneStale()).toBe(expected);
   },
 );
+
+test('isTimeZoneStale is false for a zone that Intl rejects', () => {
+  console.warn.mockImplementation();
+  getTimeZone.mockReturnValue('Unknown/Zone');
+
+  expect(deviceSettings.isTimeZoneStale()).toBe(false);
+});

@@ -7,6 +7,7 @@ import {
   uses24HourClock,
 } from 'react-native-localize';
 import type { DeviceSettings } from '../domain/services/device';
+import { consoleLogger } from './consoleLogger';
 
 /** From the Unicode CLDR week data. Every other region starts the week on Monday. */
 const SUNDAY_FIRST_REGIONS =
@@ -45,12 +46,18 @@ export const deviceSettings: DeviceSettings = {
 
   // Hermes caches the time zone of `Date` until the process restarts; `Intl` does not.
   isTimeZoneStale() {
-    const now = new Date();
-    const hourFormat = new Intl.DateTimeFormat('en-GB', {
-      hour: 'numeric',
-      hour12: false,
-      timeZone: getTimeZone(),
-    });
-    return parseInt(hourFormat.format(now), 10) % 24 !== now.getHours();
+    try {
+      const now = new Date();
+      const hourFormat = new Intl.DateTimeFormat('en-GB', {
+        hour: 'numeric',
+        hour12: false,
+        timeZone: getTimeZone(),
+      });
+      return parseInt(hourFormat.format(now), 10) % 24 !== now.getHours();
+    } catch (error) {
+      // Hermes rejects some valid time zone names.
+      consoleLogger.logError(error);
+      return false;
+    }
   },
 };

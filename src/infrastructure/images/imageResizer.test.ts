@@ -36,6 +36,7 @@ test('only scales down, and keeps no metadata', async () => {
 
 test.each([
   ['android', 'image/png', 'PNG', 'image/png'],
+  ['android', 'image/webp', 'PNG', 'image/png'],
   ['android', 'image/heic', 'JPEG', 'image/jpeg'],
   ['ios', 'image/png', 'JPEG', 'image/jpeg'],
 ])(

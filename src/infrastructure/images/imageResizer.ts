@@ -9,10 +9,14 @@ const DEFAULT_OUTPUT_DIRECTORY = null;
 /** Metadata includes the GPS position. */
 const SHOULD_KEEP_METADATA = false;
 
+const TRANSPARENT_MIME_TYPES = ['image/png', 'image/webp', 'image/gif'];
+
 export const imageResizer: ImageResizer = {
   async resizeImage(file, { maxEdgePx, jpegQuality }) {
     // Android's JPEG encoder turns transparency black, which erases line art.
-    const isPng = Platform.OS === 'android' && file.mimeType === 'image/png';
+    const isPng =
+      Platform.OS === 'android' &&
+      TRANSPARENT_MIME_TYPES.includes(file.mimeType ?? '');
     const { path, width, height } = await NativeImageResizer.createResizedImage(
       convertPathToUri(file.path),
       maxEdgePx,

@@ -7,7 +7,7 @@ import PenTool from 'lucide-react-native/icons/pen-tool';
 import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { AppText } from '../components/common/AppText';
 import { Icon } from '../components/common/Icon';
 import { Touchable } from '../components/common/Touchable';
@@ -23,6 +23,9 @@ const TAB_ICONS: Record<keyof TabParamList, LucideIcon> = {
   Gallery: Images,
   Settings,
 };
+
+/** iOS has no accessibility trait for `tab`. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 /** Tab widths follow their labels, so that six tabs fit at 320 points. */
 export const TabBar = ({
@@ -48,7 +51,9 @@ export const TabBar = ({
       return (
         <Touchable
           key={route.key}
-          role="tab"
+          role={TAB_ROLE}
+          accessibilityShowsLargeContentViewer
+          accessibilityLargeContentTitle={commonMessages.tabs[name]}
           label={commonMessages.tabs[name]}
           aria-selected={isSelected}
           onPress={handlePress}

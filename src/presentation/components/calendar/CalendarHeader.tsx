@@ -44,7 +44,6 @@ export const CalendarHeader = ({
         />
         <AppText
           role="heading"
-          aria-live="polite"
           variant="rowTitle"
           align="center"
           style={styles.cell}

@@ -1,8 +1,13 @@
 import { useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import {
+  AccessibilityInfo,
+  StyleSheet,
+  useWindowDimensions,
+} from 'react-native';
 import { Calendar } from 'react-native-calendars';
 import { countAppointmentsByDate } from '../../../domain/appointments/agenda';
 import { addMonths, getMonthRange } from '../../../domain/common/dates';
+import { formatDateWithYear } from '../../i18n/dateFormats';
 import { useAppState } from '../../store/storeContext';
 import { colors, sizes, spacing } from '../../theme';
 import { Card } from '../common/Card';
@@ -47,6 +52,14 @@ export const MonthCalendar = ({
     [appointments, hasSessionDots, monthDate],
   );
 
+  const handleAddMonths = (monthCount: number): void => {
+    const date = addMonths(monthDate, monthCount);
+    setMonthDate(date);
+    AccessibilityInfo.announceForAccessibility(
+      formatDateWithYear(date, 'month'),
+    );
+  };
+
   return (
     <Card
       hasPadding={false}
@@ -56,9 +69,7 @@ export const MonthCalendar = ({
         monthDate={monthDate}
         firstWeekday={firstWeekday}
         hasYearButtons={hasYearButtons}
-        onAddMonths={monthCount =>
-          setMonthDate(date => addMonths(date, monthCount))
-        }
+        onAddMonths={handleAddMonths}
       />
       <CalendarDayContext value={{ ...selection, sessionCounts }}>
         <Calendar

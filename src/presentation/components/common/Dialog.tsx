@@ -41,6 +41,7 @@ export const Dialog = ({
   return (
     <Animated.View
       entering={FadeIn.duration(motion.transitionMs)}
+      accessibilityViewIsModal
       style={styles.scrim}
     >
       <ScrollView bounces={false} contentContainerStyle={styles.scrollContent}>

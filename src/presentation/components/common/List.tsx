@@ -2,6 +2,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import { useRef, type ReactNode } from 'react';
 import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
 import { ADD_BUTTON_CLEARANCE } from './AddButton';
+import { KeyboardClearance } from './KeyboardClearance';
 import { contentStyles } from './ScrollContent';
 
 /** In viewport heights: the visible one, one above and one below. */
@@ -20,18 +21,20 @@ export const List = <Item,>({
   const listRef = useRef<FlatList<Item>>(null);
   useScrollToTop(listRef);
   return (
-    <FlatList
-      ref={listRef}
-      windowSize={LIST_WINDOW_SIZE}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      {...listProps}
-      contentContainerStyle={[
-        contentStyles.padded,
-        hasAddButton && styles.clearance,
-        contentContainerStyle,
-      ]}
-    />
+    <KeyboardClearance>
+      <FlatList
+        ref={listRef}
+        windowSize={LIST_WINDOW_SIZE}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        {...listProps}
+        contentContainerStyle={[
+          contentStyles.padded,
+          hasAddButton && styles.clearance,
+          contentContainerStyle,
+        ]}
+      />
+    </KeyboardClearance>
   );
 };
 

@@ -60,7 +60,8 @@ export const ScreenHeader = ({
 const styles = StyleSheet.create({
   header: { backgroundColor: colors.navigationBackground },
   row: { flexDirection: 'row', alignItems: 'center', padding: 8 },
-  title: { flex: 1 },
+  // With a line height, `adjustsFontSizeToFit` can shrink the text to 4 points on iOS.
+  title: { flex: 1, lineHeight: undefined },
   tabTitle: { paddingLeft: 12 },
   actions: {
     flexDirection: 'row',

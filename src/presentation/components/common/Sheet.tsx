@@ -48,7 +48,12 @@ export const Sheet = ({ title, onClose, children }: SheetProps): ReactNode => {
   const modalRef = useRef<BottomSheetModal>(null);
   const insets = useSafeAreaInsets();
   useModalOverlay(onClose);
-  useEffect(() => modalRef.current?.present(), []);
+  useEffect(() => {
+    const modal = modalRef.current;
+    modal?.present();
+    // Without this, a sheet that unmounts before its opening animation would still open.
+    return () => modal?.dismiss();
+  }, []);
 
   const handleDismiss = (): void => {
     // The library also reports the closing animation that follows an unmount.
@@ -73,6 +78,7 @@ export const Sheet = ({ title, onClose, children }: SheetProps): ReactNode => {
     >
       <BottomSheetScrollView
         role="dialog"
+        onAccessibilityEscape={onClose}
         aria-label={title}
         stickyHeaderIndices={[0]}
       >

@@ -72,7 +72,7 @@ export const ReorderableList = <Item extends Identified>({
           const toIndex = index + action.indexOffset;
           onMove(item, toIndex);
           AccessibilityInfo.announceForAccessibility(
-            ideaMessages.order.formatMoved(toIndex + 1, items.length),
+            ideaMessages.order.formatMoved(toIndex, items.length),
           );
         }
       },

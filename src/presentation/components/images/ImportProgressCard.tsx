@@ -16,9 +16,9 @@ export const ImportProgressCard = ({
   progress,
 }: ImportProgressCardProps): ReactNode => (
   <Card style={styles.card}>
-    <View style={styles.row}>
+    <View aria-live="polite" style={styles.row}>
       <ActivityIndicator aria-hidden color={colors.accent} />
-      <AppText aria-live="polite" variant="rowTitle" style={styles.text}>
+      <AppText variant="rowTitle" style={styles.text}>
         {progress
           ? imageMessages.formatProgress(
               progress.storedCount + 1,

@@ -51,6 +51,9 @@ export const StoredImageView = ({
         </View>
       );
     }
+    // Behind an opaque image, the background would only flash while that loads.
+    const hasVisibleBackground =
+      resizeMode === 'contain' || fileName.endsWith('.png');
     const uri = fileStore.getDisplayUri(getImagePath(fileStore, fileName));
     return (
       <Image
@@ -59,7 +62,8 @@ export const StoredImageView = ({
         source={{ uri }}
         resizeMode={resizeMode}
         onError={() => setMissingFileName(fileName)}
-        style={styles.image}
+        fadeDuration={0}
+        style={[styles.image, hasVisibleBackground && styles.background]}
       />
     );
   };
@@ -84,6 +88,6 @@ const styles = StyleSheet.create({
     position: 'absolute',
     width: '100%',
     height: '100%',
-    backgroundColor: colors.imageBackground,
   },
+  background: { backgroundColor: colors.imageBackground },
 });

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ARTICLES } from '../../../data/content/library';
 import { searchArticles } from '../../../domain/aftercare/searchArticles';
 import { ArticleRows } from '../../components/aftercare/ArticleRows';
+import { KeyboardClearance } from '../../components/common/KeyboardClearance';
 import { NoResults } from '../../components/common/NoResults';
 import { Screen } from '../../components/common/Screen';
 import { ScrollContent } from '../../components/common/ScrollContent';
@@ -20,13 +21,15 @@ export const ArticleSearchScreen = (): ReactNode => {
         onChange={setQuery}
         autoFocus
       />
-      <ScrollContent keyboardDismissMode="on-drag">
-        {articles.length > 0 ? (
-          <ArticleRows articles={articles} />
-        ) : (
-          <NoResults query={deferredQuery} onClear={clearQuery} />
-        )}
-      </ScrollContent>
+      <KeyboardClearance>
+        <ScrollContent keyboardDismissMode="on-drag">
+          {articles.length > 0 ? (
+            <ArticleRows articles={articles} />
+          ) : (
+            <NoResults query={deferredQuery} onClear={clearQuery} />
+          )}
+        </ScrollContent>
+      </KeyboardClearance>
     </Screen>
   );
 };

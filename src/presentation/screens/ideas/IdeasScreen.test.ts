@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { createIdea } from '../../../../test/factories';
 import {
   renderIdeasTab,
@@ -91,4 +92,14 @@ test('a search without results can be cleared', async () => {
   await pressButton('Clear search');
 
   expect(getListedTitles()).toEqual(['Fern', 'Koi', 'Moon']);
+});
+
+test('announces the position of a moved idea', async () => {
+  await renderIdeasTab({ ideas });
+
+  await runMoveAction(/^Fern/, 'moveDown');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'Moved to position 2 of 3',
+  );
 });

@@ -21,7 +21,7 @@ test('adds the Clients tab in the artist role', async () => {
   await pressButton('Role, Client');
   await pressControl('radio', /^Artist/);
 
-  expect(screen.getByRole('tab', { name: 'Clients' })).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Clients' })).toBeVisible();
 });
 
 test('saves the display name', async () => {
