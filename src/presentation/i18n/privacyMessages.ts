@@ -33,7 +33,7 @@ export const privacyMessages = {
   reminders: {
     title: 'Discreet reminders',
     subtitle:
-      'They are set on this phone, and never show notes or a client’s name on the lock screen.',
+      'They are set on this phone and never show notes. A session’s title is hidden if it could name a client.',
   },
   deletion: {
     title: 'Delete at any time',

@@ -60,6 +60,14 @@ describe('text', () => {
     expect(getPendingReminders(store)[0].title).toBe('Upcoming session');
   });
 
+  test('omits the title of an artist’s session that has no linked client', async () => {
+    const store = await launchStore({
+      data: { ...data, settings: { role: 'artist' } },
+    });
+
+    expect(getPendingReminders(store)[0].title).toBe('Upcoming session');
+  });
+
   test('follows an edit of the title', async () => {
     const store = await launchStore({ data });
 

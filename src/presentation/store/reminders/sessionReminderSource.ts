@@ -15,8 +15,7 @@ export const sessionReminderSource: ReminderSource = {
     );
     return {
       title:
-        getLockScreenTitle(appointment, data.clients) ??
-        reminderMessages.neutralTitle,
+        getLockScreenTitle(appointment, data) ?? reminderMessages.neutralTitle,
       body: reminderMessages.formatSessionBody(
         formatDateTime(appointment.startAt, 'short', locale),
       ),
