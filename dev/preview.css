@@ -120,3 +120,8 @@ h2 {
 #root div:has([role='dialog']) {
   overflow: clip !important;
 }
+
+/* The app draws its own focus border. */
+#root :is(input, textarea) {
+  outline: none;
+}

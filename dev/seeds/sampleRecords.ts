@@ -1,3 +1,4 @@
+import { getNoShows } from '../../src/domain/clients/clientQueries';
 import { createId } from '../../src/domain/common/createId';
 import {
   addDays,
@@ -51,16 +52,12 @@ export function createSeedData(
   collections: Partial<AppData> = {},
 ): AppData {
   const data = { ...EMPTY_APP_DATA, ...collections };
-  const noShows = data.appointments.filter(
-    ({ status }) => status === 'no_show',
-  );
   return {
     ...data,
     settings: { ...DEFAULT_SETTINGS, onboarded: true, ...settings },
     clients: data.clients.map(client => ({
       ...client,
-      noShowCount: noShows.filter(({ clientId }) => clientId === client.id)
-        .length,
+      noShowCount: getNoShows(data.appointments, client.id).length,
     })),
   };
 }

@@ -9,7 +9,7 @@ import {
   typeText,
 } from '../preview';
 
-test('booking with a deposit', async ({ page }) => {
+test('booking with a deposit adds it to the deposits due', async ({ page }) => {
   await openPreview(page, 'seed=artist');
 
   await pressButton(page, 'Add session');

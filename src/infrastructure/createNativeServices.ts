@@ -17,7 +17,7 @@ import { shareSheet } from './shareSheet';
 import { systemClock } from './systemClock';
 import { timePicker } from './timePicker';
 
-/** Changing this name would leave every user's data behind. */
+/** Changing this name makes existing installations open an empty database. */
 const DATABASE_NAME = 'stipple';
 
 export function createNativeServices(): AppServices {

@@ -39,10 +39,7 @@ export const AndroidTimeDialog = ({
   return null;
 };
 
-export const IosTimeWheel = ({
-  value,
-  onChange,
-}: TimePickerProps): ReactNode => (
+const IosTimeWheel = ({ value, onChange }: TimePickerProps): ReactNode => (
   <DateTimePicker
     mode="time"
     display="spinner"

@@ -16,7 +16,7 @@ async function startAftercare() {
   return services;
 }
 
-test('check 8: two taps lead from a done session to today’s steps in the hub', async () => {
+test('check 8: two taps lead from a done session to today’s steps on the Aftercare tab', async () => {
   await startAftercare();
 
   expect(

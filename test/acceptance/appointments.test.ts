@@ -45,7 +45,7 @@ test('check 2: a new session is listed and has two reminders', async () => {
   ]);
 });
 
-test('check 3: rescheduling replaces both reminders', async () => {
+test('check 3: a moved session is rescheduled, with new reminders', async () => {
   const services = await renderApp({
     data: {
       appointments: [

@@ -2,6 +2,8 @@ import { createMemoryFileStore } from '../../../dev/services/memoryFileStore';
 import { createFileText } from '../../../test/appointmentFiles';
 import { consumeAppointmentFile } from './consumeAppointmentFile';
 
+const logger = { logError: jest.fn() };
+
 const PATH = '/app/cache/copy';
 
 function createFileStoreWith(content) {
@@ -13,7 +15,7 @@ function createFileStoreWith(content) {
 test('accepts a file of exactly 1 MB', async () => {
   const fileStore = createFileStoreWith(createFileText().padEnd(1_000_000));
 
-  const { file } = await consumeAppointmentFile(fileStore, PATH);
+  const { file } = await consumeAppointmentFile({ fileStore, logger }, PATH);
 
   expect(file.title).toBe('Fern forearm');
 });
@@ -22,7 +24,10 @@ test('rejects a file over 1 MB without reading it', async () => {
   const fileStore = createFileStoreWith(createFileText().padEnd(1_000_001));
   jest.spyOn(fileStore, 'readText');
 
-  const { rejection } = await consumeAppointmentFile(fileStore, PATH);
+  const { rejection } = await consumeAppointmentFile(
+    { fileStore, logger },
+    PATH,
+  );
 
   expect(rejection).toEqual({ cause: 'tooLarge' });
   expect(fileStore.readText).not.toHaveBeenCalled();
@@ -31,7 +36,10 @@ test('rejects a file over 1 MB without reading it', async () => {
 test('rejects bytes that are not UTF-8', async () => {
   const fileStore = createFileStoreWith([0xff, 0xd8, 0xff]);
 
-  const { rejection } = await consumeAppointmentFile(fileStore, PATH);
+  const { rejection } = await consumeAppointmentFile(
+    { fileStore, logger },
+    PATH,
+  );
 
   expect(rejection).toEqual({ cause: 'notText' });
 });
@@ -44,7 +52,7 @@ test.each([
 ])('deletes %s copy', async (_description, content) => {
   const fileStore = createFileStoreWith(content);
 
-  await consumeAppointmentFile(fileStore, PATH);
+  await consumeAppointmentFile({ fileStore, logger }, PATH);
 
   expect(fileStore.files.size).toBe(0);
 });

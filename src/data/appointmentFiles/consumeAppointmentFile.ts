@@ -1,3 +1,4 @@
+import type { Logger } from '../../domain/services/device';
 import type { FileStore } from '../../domain/services/fileStore';
 import { parseAppointmentFile, type ParseResult } from './parseAppointmentFile';
 
@@ -5,7 +6,7 @@ const MAX_FILE_BYTE_COUNT = 1_000_000;
 
 /** Parses the cached copy at `path` and deletes it, whatever the result. */
 export async function consumeAppointmentFile(
-  fileStore: FileStore,
+  { fileStore, logger }: { fileStore: FileStore; logger: Logger },
   path: string,
 ): Promise<ParseResult> {
   try {
@@ -13,10 +14,11 @@ export async function consumeAppointmentFile(
       return { rejection: { cause: 'tooLarge' } };
     }
     // `readText` rejects bytes that are not UTF-8.
-    return await fileStore
-      .readText(path)
-      .then(parseAppointmentFile, () => ({ rejection: { cause: 'notText' } }));
+    return await fileStore.readText(path).then(parseAppointmentFile, error => {
+      logger.logError(error);
+      return { rejection: { cause: 'notText' } };
+    });
   } finally {
-    await fileStore.deletePath(path);
+    await fileStore.deletePath(path).catch(logger.logError);
   }
 }

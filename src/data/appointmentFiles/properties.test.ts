@@ -14,6 +14,8 @@ import { parseAppointmentFile } from './parseAppointmentFile';
 import { serializeAppointmentFile } from './serializeAppointmentFile';
 import { serializeCalendarFile } from './serializeCalendarFile';
 
+const logger = { logError: jest.fn() };
+
 fc.configureGlobal({ seed: 20270301, numRuns: 300 });
 
 const FIXTURE_TEXT = readFixtureText('appointment.json');
@@ -84,7 +86,7 @@ test.each([
         fileStore.files.set('/copy', Buffer.from(content));
 
         const { file, rejection } = await consumeAppointmentFile(
-          fileStore,
+          { fileStore, logger },
           '/copy',
         );
 

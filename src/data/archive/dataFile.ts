@@ -13,7 +13,7 @@ import { ARCHIVE_TYPE } from './archiveFormat';
 import { INSTANT } from './fieldSchemas';
 import { validateData, validateValue } from './validateData';
 
-const FORMAT_VERSION = Joi.number().integer().min(1);
+const FORMAT_VERSION_SCHEMA = Joi.number().integer().min(1);
 
 export function serializeBackup({ data, exportedAt }: Backup): string {
   return JSON.stringify({
@@ -44,7 +44,7 @@ export async function parseBackup(
   }
   const version = validateValue<number>(
     formatVersion,
-    FORMAT_VERSION.required().label('formatVersion'),
+    FORMAT_VERSION_SCHEMA.required().label('formatVersion'),
   );
   if (version > CURRENT_FORMAT_VERSION) {
     throw new ArchiveError(

@@ -14,7 +14,7 @@ import type { OpenedArchive } from './openArchive';
 import { runInStagingDirectory } from './stagingDirectory';
 
 /** Moves `sourcePath` to the last of `newNames`, after copying it to the others. */
-async function installFile(
+async function moveExtractedFile(
   fileStore: FileStore,
   sourcePath: string,
   newNames: string[],
@@ -29,7 +29,7 @@ async function installFile(
   }
 }
 
-function installImages(
+function extractImages(
   services: BackupServices,
   archive: OpenedArchive,
   newNamesByArchivedName: Map<string, string[]>,
@@ -48,7 +48,7 @@ function installImages(
       [...newNamesByArchivedName],
       getSubtaskOptions(options, 0.75, 1),
       ([archivedName, newNames]) =>
-        installFile(fileStore, `${directory}/${archivedName}`, newNames),
+        moveExtractedFile(fileStore, `${directory}/${archivedName}`, newNames),
     );
     // File operations can reset the exclusion from cloud backup.
     await fileStore.prepareDirectories();
@@ -72,7 +72,7 @@ export async function restoreArchive(
   );
   try {
     if (newNamesByArchivedName.size > 0) {
-      await installImages(
+      await extractImages(
         services,
         archive,
         newNamesByArchivedName,

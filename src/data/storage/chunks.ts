@@ -4,7 +4,7 @@ export interface Chunk {
   records: readonly object[];
 }
 
-export interface ChunkUpdate {
+interface ChunkUpdate {
   chunks: Chunk[];
   /** The values to write. A key that is no longer used gets an empty array. */
   entries: Record<string, string>;
@@ -107,9 +107,9 @@ export function updateChunks(
   }
 
   const changedChunks: Chunk[] = [];
-  for (const part of changedRecords.length > 0
-    ? serializeRecords(changedRecords)
-    : []) {
+  const parts =
+    changedRecords.length > 0 ? serializeRecords(changedRecords) : [];
+  for (const part of parts) {
     const key = findUnusedKey(collectionName, usedKeys);
     usedKeys.add(key);
     entries[key] = part.value;

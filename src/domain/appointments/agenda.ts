@@ -11,7 +11,7 @@ import {
   sortByStart,
 } from './appointmentQueries';
 
-export type AgendaSection = 'upcoming' | 'awaitingOutcome' | 'past';
+type AgendaSection = 'upcoming' | 'awaitingOutcome' | 'past';
 
 const getFinalAppointments = memoizeByReference(
   (appointments: readonly Appointment[]) =>

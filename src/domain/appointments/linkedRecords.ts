@@ -1,3 +1,4 @@
+import { getNoShows } from '../clients/clientQueries';
 import { updateRecords } from '../common/records';
 import type { AppData } from '../entities/appData';
 import type { Appointment } from '../entities/appointment';
@@ -19,15 +20,12 @@ function updateNoShowCounts(
   next?: Appointment,
 ): readonly Client[] {
   let { clients } = data;
-  for (const clientId of [previous, next]
-    .map(getNoShowClientId)
-    .filter(Boolean)) {
-    const noShows = data.appointments.filter(
-      appointment => getNoShowClientId(appointment) === clientId,
-    );
-    clients = updateRecords(clients, client => client.id === clientId, {
-      noShowCount: noShows.length,
-    });
+  for (const clientId of [previous, next].map(getNoShowClientId)) {
+    if (clientId !== undefined) {
+      clients = updateRecords(clients, client => client.id === clientId, {
+        noShowCount: getNoShows(data.appointments, clientId).length,
+      });
+    }
   }
   return clients;
 }

@@ -1,14 +1,6 @@
-import {
-  createGroupLookup,
-  findById,
-  type Identified,
-} from '../common/records';
+import { getNoShows } from '../clients/clientQueries';
+import { findById, type Identified } from '../common/records';
 import type { AppData } from '../entities/appData';
-import type { Appointment } from '../entities/appointment';
-
-const getNoShows = createGroupLookup<Appointment>(({ status, clientId }) =>
-  status === 'no_show' ? clientId : undefined,
-);
 
 function resolveLink(
   targets: readonly Identified[],

@@ -8,6 +8,10 @@ export const getClientAppointments = createGroupLookup<Appointment>(
   appointment => appointment.clientId,
 );
 
+export const getNoShows = createGroupLookup<Appointment>(
+  ({ status, clientId }) => (status === 'no_show' ? clientId : undefined),
+);
+
 export const getClientPieces = createGroupLookup<TattooPiece>(
   piece => piece.clientId,
 );

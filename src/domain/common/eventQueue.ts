@@ -1,4 +1,4 @@
-export interface EventQueue<Event> {
+interface EventQueue<Event> {
   emitEvent(event: Event): void;
   /** Returns the unsubscribe function. */
   subscribe(listener: (event: Event) => void): () => void;

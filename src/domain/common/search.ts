@@ -31,7 +31,7 @@ export function createSearchText(...fields: (string | undefined)[]): string {
     .replace(NON_ASCII_PATTERN, removeAccents);
 }
 
-export function getSearchTerms(query: string): string[] {
+function getSearchTerms(query: string): string[] {
   return createSearchText(query).split(/\s+/).filter(Boolean);
 }
 

@@ -1,6 +1,4 @@
-export type EnqueueTask = <Result>(
-  task: () => Promise<Result>,
-) => Promise<Result>;
+type EnqueueTask = <Result>(task: () => Promise<Result>) => Promise<Result>;
 
 /** Runs tasks one at a time. A rejection reaches that task's caller and does not stop later tasks. */
 export function createTaskQueue(): EnqueueTask {

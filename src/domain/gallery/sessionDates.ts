@@ -5,7 +5,7 @@ import type { TattooPiece } from '../entities/gallery';
 import type { CalendarDate } from '../entities/time';
 
 /** Returns the appointments of any status that link to a piece. */
-export const getPieceAppointments = createGroupLookup<Appointment>(
+const getPieceAppointments = createGroupLookup<Appointment>(
   appointment => appointment.pieceId,
 );
 

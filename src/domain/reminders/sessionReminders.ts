@@ -18,7 +18,7 @@ export interface FireTime {
   isMoved: boolean;
 }
 
-export interface ReminderSchedule {
+interface ReminderSchedule {
   /** Future fire times, earliest first and without duplicates. */
   fireTimes: FireTime[];
   /** Offsets that were already past at `remindersConfiguredAt`. */

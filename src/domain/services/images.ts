@@ -9,7 +9,7 @@ export interface ImageFile {
   mimeType?: string;
 }
 
-export interface ResizedImage extends ImageFile {
+interface ResizedImage extends ImageFile {
   mimeType: 'image/jpeg' | 'image/png';
   width: number;
   height: number;

@@ -17,7 +17,7 @@ export interface ReminderRequest extends PlannedReminder, ReminderText {
 }
 
 /** `skipped` means that `fireAt` is already past. */
-export type ScheduleResult = 'scheduled' | 'skipped' | 'denied';
+type ScheduleResult = 'scheduled' | 'skipped' | 'denied';
 
 export interface ReminderScheduler {
   /** Replaces a pending reminder that has the same `id`. */

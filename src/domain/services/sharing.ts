@@ -1,4 +1,4 @@
-export interface ShareRequest {
+interface ShareRequest {
   message?: string;
   /** Paths inside `FileStore.cacheDirectory`, with ASCII file names. */
   filePaths?: string[];

@@ -13,7 +13,7 @@ import { sizeMessages } from '../i18n/sizeMessages';
 /** Matches `14`, `14.0`, `14,0` and `14 cm`. */
 const SIZE_PATTERN = /^(\d+)(?:[.,]0{0,2})?\s*(?:cm)?$/i;
 
-export interface IdeaValues extends Omit<IdeaDraft, 'description' | 'sizeCm'> {
+interface IdeaValues extends Omit<IdeaDraft, 'description' | 'sizeCm'> {
   description: string;
   sizeCm: string;
 }

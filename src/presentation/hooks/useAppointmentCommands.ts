@@ -12,13 +12,13 @@ import { useDialog } from './useDialog';
 import { useRunAction } from './useRunAction';
 
 interface AppointmentCommands {
-  closeSession(status: FinalStatus): void;
-  confirmSession(): void;
-  reopenSession(): void;
-  deleteSession(): void;
-  editSession(): void;
-  rescheduleSession(): void;
-  bookNextSession(): void;
+  closeAppointment(status: FinalStatus): void;
+  confirmAppointment(): void;
+  reopenAppointment(): void;
+  deleteAppointment(): void;
+  editAppointment(): void;
+  rescheduleAppointment(): void;
+  bookNextAppointment(): void;
 }
 
 /** The actions of the detail screen, with their confirmations and notices. */
@@ -37,7 +37,7 @@ export function useAppointmentCommands(
     appointmentMessages;
 
   return {
-    async closeSession(status) {
+    async closeAppointment(status) {
       const isCancellation = status === 'cancelled';
       const needsConfirmation =
         isCancellation || appointment.startAt > clock.getNow();
@@ -51,34 +51,37 @@ export function useAppointmentCommands(
         return;
       }
       const outcome = await askDepositOutcome(appointment, status);
-      if (
-        outcome &&
-        (await runAction(() => actions.closeAppointment(id, outcome), {
+      if (!outcome) {
+        return;
+      }
+      const isClosed = await runAction(
+        () => actions.closeAppointment(id, outcome),
+        {
           success: outcomeNotices[status],
-        }))
-      ) {
+        },
+      );
+      if (isClosed) {
         navigation.setParams({
           offeredMessageKind: isCancellation ? 'cancellation' : undefined,
         });
       }
     },
 
-    confirmSession: () =>
+    confirmAppointment: () =>
       runAction(() => actions.confirmAppointment(id), {
         success: detail.confirmed,
       }),
 
-    async reopenSession() {
-      if (
-        await runAction(() => actions.reopenAppointment(id), {
-          success: detail.reopened,
-        })
-      ) {
+    async reopenAppointment() {
+      const isReopened = await runAction(() => actions.reopenAppointment(id), {
+        success: detail.reopened,
+      });
+      if (isReopened) {
         navigation.setParams({ offeredMessageKind: undefined });
       }
     },
 
-    async deleteSession() {
+    async deleteAppointment() {
       if (
         await askConfirmation({ ...deleteConfirmation, isDestructive: true })
       ) {
@@ -88,14 +91,14 @@ export function useAppointmentCommands(
       }
     },
 
-    editSession: () =>
+    editAppointment: () =>
       navigation.navigate('AppointmentEditor', { appointmentId: id }),
-    rescheduleSession: () =>
+    rescheduleAppointment: () =>
       navigation.navigate('AppointmentEditor', {
         appointmentId: id,
         isRescheduling: true,
       }),
-    bookNextSession: () =>
+    bookNextAppointment: () =>
       navigation.navigate('AppointmentEditor', { previousAppointmentId: id }),
   };
 }

@@ -11,7 +11,7 @@ export interface DialogRequest<Value> extends DialogText {
   choices: { label: string; value: Value; variant?: ButtonVariant }[];
 }
 
-export interface ConfirmationRequest extends DialogText {
+interface ConfirmationRequest extends DialogText {
   confirmLabel: string;
   isDestructive?: boolean;
 }

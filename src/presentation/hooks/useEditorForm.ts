@@ -73,7 +73,7 @@ export function useEditorForm<Values extends object, Draft>({
   const isSaved = savedDraft !== undefined;
   useDiscardGuard(formik.dirty && !isSaved, formik.isSubmitting && !isSaved);
 
-  // Leaving is an effect so that it runs after the render that lifts the discard guard.
+  // Leaving is an effect so that it runs after the render that disables the discard guard.
   const leaveEditor = useEffectEvent((draft: Draft) => {
     showNotice(savedNotice);
     if (onSaved) {

@@ -67,7 +67,7 @@ export function useImageImport({
 
   useEffect(() => () => abortControllerRef.current?.abort(), []);
 
-  /** Resolves with false if the user gives up. */
+  /** Resolves with false if the user discards `images`. */
   async function addWithRetry(images: StoredImage[]): Promise<boolean> {
     do {
       try {

@@ -6,7 +6,7 @@ import { contactMessages } from '../i18n/contactMessages';
 import { useServices } from '../store/storeContext';
 import { useDiscardGuard } from './useDiscardGuard';
 import type { FieldBinding } from './useEditorForm';
-import { useRunAction, type RunAction } from './useRunAction';
+import { useRunAction, type ActionNotices } from './useRunAction';
 
 interface MessageDraft {
   textBinding: FieldBinding<string>;
@@ -29,7 +29,8 @@ export function useMessageDraft(initialText: string): MessageDraft {
   useDiscardGuard(text !== initialText && text !== exportedText);
 
   async function exportText(
-    ...[action, notices]: Parameters<RunAction>
+    action: () => Promise<unknown>,
+    notices: ActionNotices,
   ): Promise<void> {
     if (error) {
       // The field's own error can be below the visible part of a long text.

@@ -13,7 +13,7 @@ type OpenAppointmentFile = (
 /** Reads a file, and shows its preview or the cause of its rejection. */
 export function useOpenAppointmentFile(): OpenAppointmentFile {
   const navigation = useNavigation();
-  const { fileStore } = useServices();
+  const services = useServices();
   const runAction = useRunAction();
 
   return useCallback(
@@ -22,12 +22,12 @@ export function useOpenAppointmentFile(): OpenAppointmentFile {
         async () => {
           const path = await copyToCache();
           if (path !== undefined) {
-            const parseResult = await consumeAppointmentFile(fileStore, path);
+            const parseResult = await consumeAppointmentFile(services, path);
             navigation.navigate('ImportAppointmentFile', { parseResult });
           }
         },
         { failure: appointmentFileMessages.import.openFailed },
       ),
-    [fileStore, navigation, runAction],
+    [services, navigation, runAction],
   );
 }

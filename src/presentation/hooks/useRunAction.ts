@@ -3,7 +3,7 @@ import { showNotice } from '../components/common/Notice';
 import { commonMessages } from '../i18n/commonMessages';
 import { useServices } from '../store/storeContext';
 
-interface ActionNotices {
+export interface ActionNotices {
   success?: string;
   failure?: string;
 }

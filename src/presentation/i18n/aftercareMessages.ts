@@ -73,7 +73,8 @@ export const aftercareMessages = {
   },
   preparation: {
     title: 'Get ready',
-    formatSummary: (doneCount: string): string => `Get ready: ${doneCount}`,
+    formatSummary: (progressText: string): string =>
+      `Get ready: ${progressText}`,
   },
   notifications: {
     daily: {

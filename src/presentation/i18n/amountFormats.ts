@@ -2,8 +2,8 @@ import type { Amount } from '../../domain/payments/amounts';
 import { getCurrency } from '../../domain/payments/currencies';
 import type { DeviceLocale } from '../../domain/services/device';
 import { paymentMessages } from './paymentMessages';
+import { formatInteger } from './textFormats';
 
-const GROUP_BOUNDARY_PATTERN = /\B(?=(\d{3})+$)/g;
 const TRAILING_LETTER_PATTERN = /[A-Z]$/;
 
 function formatNumber(
@@ -13,8 +13,8 @@ function formatNumber(
 ): string {
   const { fractionDigitCount } = getCurrency(currencyCode);
   const divisor = 10 ** fractionDigitCount;
-  const integerText = String(Math.floor(minorUnits / divisor)).replace(
-    GROUP_BOUNDARY_PATTERN,
+  const integerText = formatInteger(
+    Math.floor(minorUnits / divisor),
     groupingSeparator,
   );
   const fraction = minorUnits % divisor;

@@ -22,7 +22,7 @@ export function formatDayProgress(day: PlanDay): string {
     : aftercareMessages.formatDoneCount(doneCount, day.steps.length);
 }
 
-/** `Day 4`, `Not started` or `Finished` */
+/** `Day 4`, `Starts later` or `Finished` */
 export function formatPlanStatus(
   resolvedPlan: ResolvedPlan,
   today: CalendarDate,

@@ -1,14 +1,17 @@
 const THOUSANDS_PATTERN = /\B(?=(\d{3})+$)/g;
 
+/** `2,000` */
+export function formatInteger(value: number, separator: string = ','): string {
+  return String(value).replace(THOUSANDS_PATTERN, separator);
+}
+
 /** `1 photo`, `2,000 photos` */
 export function formatCount(
   count: number,
   singular: string,
   plural: string = `${singular}s`,
 ): string {
-  return `${String(count).replace(THOUSANDS_PATTERN, ',')} ${
-    count === 1 ? singular : plural
-  }`;
+  return `${formatInteger(count)} ${count === 1 ? singular : plural}`;
 }
 
 /** `a`, `a and b`, `a, b and c` */

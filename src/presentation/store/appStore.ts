@@ -16,7 +16,7 @@ import {
 } from './reminders/reminderSync';
 
 /** A pure domain function. Returning `data` itself writes nothing. */
-export type DataUpdate = (data: AppData, now: Instant) => AppData;
+type DataUpdate = (data: AppData, now: Instant) => AppData;
 
 export interface AppStore extends ReminderSync {
   state: AppStateStore;

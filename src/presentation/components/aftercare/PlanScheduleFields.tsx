@@ -20,7 +20,10 @@ export const PlanScheduleFields = ({
   form,
 }: PlanScheduleFieldsProps): ReactNode => {
   const { templateId, startDate } = form.values;
-  const lastDate = getLastDate(startDate, getById(TEMPLATES, templateId));
+  const lastDate = getLastDate(
+    startDate,
+    getById(OFFERED_TEMPLATES, templateId),
+  );
   const messages = planMessages.editor;
 
   return (

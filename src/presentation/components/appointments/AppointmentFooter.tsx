@@ -14,7 +14,7 @@ interface AppointmentFooterProps {
 export const AppointmentFooter = ({
   appointment,
 }: AppointmentFooterProps): ReactNode => {
-  const { closeSession, rescheduleSession, bookNextSession } =
+  const { closeAppointment, rescheduleAppointment, bookNextAppointment } =
     useAppointmentCommands(appointment);
   const messages = appointmentMessages.detail;
 
@@ -22,16 +22,19 @@ export const AppointmentFooter = ({
     return <StartAftercareButton appointment={appointment} />;
   }
   if (!isOpen(appointment)) {
-    return <Button label={messages.bookNext} onPress={bookNextSession} />;
+    return <Button label={messages.bookNext} onPress={bookNextAppointment} />;
   }
   return (
     <ButtonRow>
       <Button
         label={messages.reschedule}
         variant="secondary"
-        onPress={rescheduleSession}
+        onPress={rescheduleAppointment}
       />
-      <Button label={messages.markDone} onPress={() => closeSession('done')} />
+      <Button
+        label={messages.markDone}
+        onPress={() => closeAppointment('done')}
+      />
     </ButtonRow>
   );
 };

@@ -10,12 +10,13 @@ interface AppointmentMenuProps {
 export const AppointmentMenu = ({
   appointment,
 }: AppointmentMenuProps): ReactNode => {
-  const { editSession, deleteSession } = useAppointmentCommands(appointment);
+  const { editAppointment, deleteAppointment } =
+    useAppointmentCommands(appointment);
   return (
     <RecordMenu
       title={appointment.title}
-      onEdit={editSession}
-      onDelete={deleteSession}
+      onEdit={editAppointment}
+      onDelete={deleteAppointment}
     />
   );
 };

@@ -17,7 +17,7 @@ export const AppointmentPrompt = ({
   appointment,
 }: AppointmentPromptProps): ReactNode => {
   const now = useAppState(state => state.now);
-  const { confirmSession } = useAppointmentCommands(appointment);
+  const { confirmAppointment } = useAppointmentCommands(appointment);
   const messages = appointmentMessages.detail;
 
   if (isAwaitingOutcome(appointment, now)) {
@@ -28,7 +28,7 @@ export const AppointmentPrompt = ({
       <Banner
         icon={CalendarClock}
         {...messages.rescheduled}
-        action={{ label: messages.confirm, onPress: confirmSession }}
+        action={{ label: messages.confirm, onPress: confirmAppointment }}
       />
     );
   }

@@ -21,7 +21,7 @@ export const AppointmentStatusRows = ({
   appointment,
 }: AppointmentStatusRowsProps): ReactNode => {
   const isArtist = useAppState(selectIsArtist);
-  const { closeSession, reopenSession, bookNextSession } =
+  const { closeAppointment, reopenAppointment, bookNextAppointment } =
     useAppointmentCommands(appointment);
   const messages = appointmentMessages.detail;
 
@@ -33,7 +33,7 @@ export const AppointmentStatusRows = ({
             icon={UserX}
             title={messages.markNoShow}
             hasChevron={false}
-            onPress={() => closeSession('no_show')}
+            onPress={() => closeAppointment('no_show')}
           />
         )}
         <CardRow
@@ -41,7 +41,7 @@ export const AppointmentStatusRows = ({
           title={messages.cancelSession}
           isDestructive
           hasChevron={false}
-          onPress={() => closeSession('cancelled')}
+          onPress={() => closeAppointment('cancelled')}
         />
       </RowGroup>
     );
@@ -52,14 +52,14 @@ export const AppointmentStatusRows = ({
         <CardRow
           icon={CalendarPlus}
           title={messages.bookNext}
-          onPress={bookNextSession}
+          onPress={bookNextAppointment}
         />
       )}
       <CardRow
         icon={RotateCcw}
         title={messages.reopen}
         hasChevron={false}
-        onPress={reopenSession}
+        onPress={reopenAppointment}
       />
     </RowGroup>
   );

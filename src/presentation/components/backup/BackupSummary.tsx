@@ -4,7 +4,7 @@ import type { BackupArchive } from '../../../data/archive/archiveFormat';
 import type { AppData } from '../../../domain/entities/appData';
 import { backupMessages, formatFileSize } from '../../i18n/backupMessages';
 import { formatDateWithYear, formatTime } from '../../i18n/dateFormats';
-import { joinDetails } from '../../i18n/textFormats';
+import { joinDetails, formatInteger } from '../../i18n/textFormats';
 import { useAppState } from '../../store/storeContext';
 import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
@@ -35,7 +35,7 @@ function getStatistics(data: AppData): Statistic[] {
   ];
   return counts
     .filter(({ label }) => hasClients || label !== labels.clients)
-    .map(({ label, count }) => ({ label, value: count.toLocaleString('en') }));
+    .map(({ label, count }) => ({ label, value: formatInteger(count) }));
 }
 
 export const BackupSummary = ({

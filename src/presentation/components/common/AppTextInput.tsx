@@ -22,7 +22,5 @@ const styles = StyleSheet.create({
     fontFamily: typography.body.fontFamily,
     fontSize: typography.body.fontSize,
     color: colors.textPrimary,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 });

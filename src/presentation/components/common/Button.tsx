@@ -23,7 +23,7 @@ const VARIANT_COLORS: Record<
   text: { background: 'transparent', content: 'accent' },
 };
 
-export interface ButtonProps {
+interface ButtonProps {
   label: string;
   onPress: () => void;
   variant?: ButtonVariant;

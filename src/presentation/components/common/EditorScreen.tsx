@@ -7,7 +7,7 @@ import {
 } from '../../hooks/useScrollToFirstError';
 import { commonMessages } from '../../i18n/commonMessages';
 import { Banner } from './Banner';
-import { Button, type ButtonVariant } from './Button';
+import { Button } from './Button';
 import { FormContent } from './FormContent';
 import { Screen } from './Screen';
 
@@ -15,7 +15,6 @@ interface EditorScreenProps {
   title: string;
   form: EditorStatus;
   submitLabel?: string;
-  submitVariant?: ButtonVariant;
   children: ReactNode;
 }
 
@@ -23,7 +22,6 @@ export const EditorScreen = ({
   title,
   form,
   submitLabel = commonMessages.save,
-  submitVariant,
   children,
 }: EditorScreenProps): ReactNode => {
   const { scrollViewRef, contentRef, invalidFields } = useScrollToFirstError(
@@ -40,7 +38,6 @@ export const EditorScreen = ({
       )}
       <Button
         label={submitLabel}
-        variant={submitVariant}
         isBusy={form.isSaving}
         onPress={form.submitForm}
       />

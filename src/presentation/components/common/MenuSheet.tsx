@@ -3,7 +3,7 @@ import { CardRow, type CardRowProps } from './CardRow';
 import { RowGroup } from './RowGroup';
 import { Sheet } from './Sheet';
 
-export interface MenuItem extends CardRowProps {
+interface MenuItem extends CardRowProps {
   onPress: () => void;
 }
 

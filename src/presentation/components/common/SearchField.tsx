@@ -14,8 +14,6 @@ interface SearchFieldProps {
   value: string;
   onChange: (value: string) => void;
   autoFocus?: boolean;
-  /** False inside content that already has the screen's gutters. */
-  hasGutters?: boolean;
 }
 
 export const SearchField = ({
@@ -23,7 +21,6 @@ export const SearchField = ({
   value,
   onChange,
   autoFocus,
-  hasGutters = true,
 }: SearchFieldProps): ReactNode => {
   const [isFocused, setIsFocused] = useState(false);
   return (
@@ -31,7 +28,7 @@ export const SearchField = ({
       style={[
         controlStyles.frame,
         styles.frame,
-        hasGutters && styles.gutters,
+        styles.gutters,
         isFocused && controlStyles.focused,
       ]}
     >

@@ -4,6 +4,7 @@ import Droplets from 'lucide-react-native/icons/droplets';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import User from 'lucide-react-native/icons/user';
 import type { ReactNode } from 'react';
+import { getPiecePlans } from '../../../domain/aftercare/planQueries';
 import { sortByStart } from '../../../domain/appointments/appointmentQueries';
 import type { TattooPiece } from '../../../domain/entities/gallery';
 import { isHealed } from '../../../domain/gallery/pieceQueries';
@@ -34,7 +35,7 @@ export const PieceMenu = ({ piece, photoCount }: PieceMenuProps): ReactNode => {
   const plans = useAppState(state => state.data.plans);
 
   const { id: pieceId, clientId } = piece;
-  const piecePlans = plans.filter(plan => plan.pieceId === pieceId);
+  const piecePlans = getPiecePlans(plans, pieceId);
   const planId = piecePlans.at(-1)?.id;
   const doneAppointments = getDoneAppointments(appointments, pieceId);
   const appointmentId = sortByStart(doneAppointments).at(-1)?.id;

@@ -8,6 +8,8 @@ import { List } from '../common/List';
 import { NoResults } from '../common/NoResults';
 import { SearchField } from '../common/SearchField';
 
+const INITIAL_ROW_COUNT = 6;
+
 interface IdeaSearchProps {
   search: SearchState;
   autoFocus?: boolean;
@@ -34,6 +36,9 @@ export const IdeaSearch = ({
         autoFocus={autoFocus}
       />
       <List
+        // The key scrolls back to the top for each query.
+        key={deferredQuery}
+        initialNumToRender={INITIAL_ROW_COUNT}
         data={matches}
         renderItem={({ item }) => renderIdea(item)}
         ListEmptyComponent={

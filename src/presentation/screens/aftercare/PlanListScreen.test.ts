@@ -19,7 +19,7 @@ async function openHub(planCount, startDate) {
   await openTab('Aftercare');
 }
 
-test('shows the healing clients that the hub omits', async () => {
+test('shows the healing clients that the Aftercare tab omits', async () => {
   await openHub(8, '2027-03-01');
 
   await pressButton('Show all 8');

@@ -94,7 +94,7 @@ test('a film dressing adds its check to today’s steps', async () => {
   ).toBeVisible();
 });
 
-test('pins the artist’s instructions in the hub', async () => {
+test('pins the artist’s instructions on the Aftercare tab', async () => {
   await openForm();
 
   await typeText('Your artist’s instructions', 'No gym.');
