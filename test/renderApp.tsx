@@ -35,3 +35,10 @@ export async function advanceClock(instant) {
   jest.setSystemTime(Date.parse(instant) - minuteMs);
   await act(() => jest.advanceTimersByTimeAsync(minuteMs));
 }
+
+export async function pressNotification(services, targetId, kind = 'session') {
+  await act(async () =>
+    services.notificationCenter.pressNotification({ kind, targetId }),
+  );
+  await act(flushPromises);
+}

@@ -1,4 +1,5 @@
 import { sortByStart } from '../appointments/appointmentQueries';
+import { containsClientName } from '../clients/containsClientName';
 import { getLocalDate } from '../common/dates';
 import { findById } from '../common/records';
 import { DEFAULT_REMINDER_TIME } from '../entities/aftercare';
@@ -29,6 +30,34 @@ function findUnplannedAppointment(
     : undefined;
 }
 
+/** Returns the user's own latest done appointment, if it has no plan and its plan would not have ended. */
+export function findAppointmentAwaitingPlan(
+  data: AppData,
+  template: AftercareTemplate,
+  today: CalendarDate,
+): Appointment | undefined {
+  const appointment = sortByStart(
+    data.appointments.filter(
+      ({ status, clientId }) => status === 'done' && clientId === undefined,
+    ),
+  ).at(-1);
+  return appointment &&
+    !findAppointmentPlan(data.plans, appointment.id) &&
+    today <= getLastDate(getLocalDate(appointment.startAt), template)
+    ? appointment
+    : undefined;
+}
+
+/** The portfolio shows no client's name, so a title that contains one is not taken over. */
+function getDefaultPieceTitle(
+  data: AppData,
+  appointment: Appointment | undefined,
+): string {
+  const title = appointment?.title ?? '';
+  const client = findById(data.clients, appointment?.clientId);
+  return client && containsClientName(title, client) ? '' : title;
+}
+
 export function createPlanDraft(
   data: AppData,
   template: AftercareTemplate,
@@ -36,7 +65,7 @@ export function createPlanDraft(
   today: CalendarDate,
 ): PlanDraft {
   const appointment =
-    prefill.pieceId === undefined
+    prefill.appointmentId !== undefined || prefill.pieceId === undefined
       ? findById(data.appointments, prefill.appointmentId)
       : findUnplannedAppointment(data, prefill.pieceId);
   const piece = findById(data.pieces, prefill.pieceId ?? appointment?.pieceId);
@@ -50,7 +79,7 @@ export function createPlanDraft(
   return {
     appointmentId: appointment?.id,
     pieceId: piece?.id,
-    pieceTitle: piece?.title ?? appointment?.title ?? '',
+    pieceTitle: piece?.title ?? getDefaultPieceTitle(data, appointment),
     clientId: piece?.clientId ?? appointment?.clientId ?? prefill.clientId,
     templateId: template.id,
     startDate: isRunning ? sessionDate : today,

@@ -1,4 +1,4 @@
-import { getById, upsertRecord } from '../common/records';
+import { getById, updateRecords, upsertRecord } from '../common/records';
 import type { AftercarePlan } from '../entities/aftercare';
 import type { AftercareTemplate } from '../entities/aftercareContent';
 import type { AppData } from '../entities/appData';
@@ -50,13 +50,27 @@ export function archivePlan(data: AppData, id: string): AppData {
   return updatePlan(data, id, { state: 'archived' });
 }
 
+/** A piece has at most one active plan, so this precedes starting or resuming one. */
+export function archiveActivePlans(
+  plans: readonly AftercarePlan[],
+  pieceId: string,
+): readonly AftercarePlan[] {
+  return updateRecords(
+    plans,
+    plan => plan.pieceId === pieceId && plan.state === 'active',
+    { state: 'archived' },
+  );
+}
+
 export function resumePlan(
   data: AppData,
   templates: readonly AftercareTemplate[],
   id: string,
 ): AppData {
+  const { pieceId } = getById(data.plans, id);
+  const plans = archiveActivePlans(data.plans, pieceId);
   return updatePlanState(
-    updatePlan(data, id, { state: 'active' }),
+    updatePlan({ ...data, plans }, id, { state: 'active' }),
     templates,
     id,
   );

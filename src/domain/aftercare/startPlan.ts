@@ -1,12 +1,7 @@
 import { updateAppointment } from '../appointments/appointmentRecords';
 import { createId } from '../common/createId';
 import { getLocalDate } from '../common/dates';
-import {
-  findById,
-  getById,
-  updateRecords,
-  upsertRecord,
-} from '../common/records';
+import { findById, getById, upsertRecord } from '../common/records';
 import type { AftercarePlan } from '../entities/aftercare';
 import type { AftercareTemplate } from '../entities/aftercareContent';
 import type { AppData } from '../entities/appData';
@@ -14,6 +9,7 @@ import type { TattooPiece } from '../entities/gallery';
 import type { CalendarDate, Instant } from '../entities/time';
 import { getPlanPhase } from './planOverview';
 import { findAppointmentPlan, getPiecePlans } from './planQueries';
+import { archiveActivePlans } from './planRecords';
 
 export interface PlanDraft
   extends Omit<AftercarePlan, 'id' | 'pieceId' | 'state'> {
@@ -85,11 +81,7 @@ export function startPlan(
     piece,
     getLocalDate(now),
   );
-  const earlierPlans = updateRecords(
-    data.plans,
-    plan => replacedPlans.includes(plan),
-    { state: 'archived' },
-  );
+  const earlierPlans = archiveActivePlans(data.plans, piece.id);
   const plans = upsertRecord(earlierPlans, {
     id,
     pieceId: piece.id,

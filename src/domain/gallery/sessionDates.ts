@@ -24,9 +24,13 @@ export function getSessionDates(
   appointments: readonly Appointment[],
 ): CalendarDate[] {
   const dates = new Set(
-    getDoneAppointments(appointments, piece.id).map(appointment =>
-      getLocalDate(appointment.startAt),
-    ),
+    getDoneAppointments(appointments, piece.id)
+      // `sessionDate` is the editable date of the appointment that created the piece.
+      .filter(
+        ({ id }) =>
+          piece.sessionDate === undefined || id !== piece.appointmentId,
+      )
+      .map(appointment => getLocalDate(appointment.startAt)),
   );
   if (piece.sessionDate !== undefined) {
     dates.add(piece.sessionDate);

@@ -1,9 +1,7 @@
+import { containsClientName } from '../clients/containsClientName';
 import { findById } from '../common/records';
-import { createSearchText } from '../common/search';
 import type { AppData } from '../entities/appData';
 import type { Appointment } from '../entities/appointment';
-
-const NAME_SEPARATOR_PATTERN = /[\s.,()"-]+/;
 
 /** Returns the appointment's title, or undefined if that may contain a client's name. */
 export function getLockScreenTitle(
@@ -15,9 +13,7 @@ export function getLockScreenTitle(
     // An artist who links no client often types the name into the title.
     return settings.role === 'artist' ? undefined : appointment.title;
   }
-  const title = createSearchText(appointment.title);
-  const hasClientName = createSearchText(client.name)
-    .split(NAME_SEPARATOR_PATTERN)
-    .some(part => part.length > 1 && title.includes(part));
-  return hasClientName ? undefined : appointment.title;
+  return containsClientName(appointment.title, client)
+    ? undefined
+    : appointment.title;
 }

@@ -2,6 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import {
+  DEFAULT_TEMPLATE_ID,
+  TEMPLATES,
+} from '../../../data/content/templates';
+import { findAppointmentAwaitingPlan } from '../../../domain/aftercare/newPlanDraft';
+import { getById } from '../../../domain/common/records';
 import { aftercareMessages } from '../../i18n/aftercareMessages';
 import { selectIsArtist } from '../../store/appState';
 import { useAppState } from '../../store/storeContext';
@@ -11,6 +17,15 @@ import { EmptyState } from '../common/EmptyState';
 export const NoPlans = (): ReactNode => {
   const navigation = useNavigation();
   const isArtist = useAppState(selectIsArtist);
+  const appointmentId = useAppState(({ data, today }) =>
+    isArtist
+      ? undefined
+      : findAppointmentAwaitingPlan(
+          data,
+          getById(TEMPLATES, DEFAULT_TEMPLATE_ID),
+          today,
+        )?.id,
+  );
   const { title, artistMessage, clientMessage } = aftercareMessages.empty;
   return (
     <View style={styles.container}>
@@ -22,7 +37,7 @@ export const NoPlans = (): ReactNode => {
         <Button
           label={aftercareMessages.start}
           icon={Plus}
-          onPress={() => navigation.navigate('StartPlan', {})}
+          onPress={() => navigation.navigate('StartPlan', { appointmentId })}
         />
       </EmptyState>
     </View>

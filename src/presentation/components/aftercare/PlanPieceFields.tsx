@@ -21,7 +21,7 @@ import { PlanPiecePicker } from './PlanPiecePicker';
 
 interface PlanPieceFieldsProps {
   form: EditorForm<PlanDraft>;
-  /** The appointment then determines the piece, and the client if it has one. */
+  /** The appointment then determines the piece and the client, if it has them. */
   isFromAppointment: boolean;
   onPrefillChange: (prefill: PlanPrefill) => void;
 }
@@ -41,8 +41,9 @@ export const PlanPieceFields = ({
   const [hasFixedClient] = useState(
     isFromAppointment && clientId !== undefined,
   );
+  const [hasFixedPiece] = useState(isFromAppointment && pieceId !== undefined);
   const piece = findById(pieces, pieceId);
-  const offeredPieces = isFromAppointment
+  const offeredPieces = hasFixedPiece
     ? []
     : pieces.filter(other => other.clientId === clientId);
   const isReplacingPlan =
@@ -51,7 +52,7 @@ export const PlanPieceFields = ({
   const messages = planMessages.editor;
 
   const handleClientChange = (newClientId: string | undefined): void => {
-    if (piece && !isFromAppointment && newClientId !== clientId) {
+    if (piece && !hasFixedPiece && newClientId !== clientId) {
       onPrefillChange({ clientId: newClientId });
     } else {
       form.setFields({ clientId: newClientId });
@@ -66,7 +67,7 @@ export const PlanPieceFields = ({
       )}
       {(piece || offeredPieces.length > 0) && (
         <Field label={messages.piece}>
-          {isFromAppointment && piece ? (
+          {hasFixedPiece && piece ? (
             <RowGroup>
               <PieceRow piece={piece} />
             </RowGroup>

@@ -55,7 +55,10 @@ export const StartPlanScreen = ({
   });
 
   const handlePrefillChange = (prefill: PlanPrefill): void => {
-    const draft = createDraft(prefill);
+    const draft = createDraft({
+      ...prefill,
+      appointmentId: route.params.appointmentId,
+    });
     const { templateId, reminderTime, artistInstructions } = form.values;
     form.setFields({
       ...draft,
