@@ -83,3 +83,15 @@ export function createGroupLookup<T>(
   });
   return (records, key) => getGroups(records).get(key) ?? emptyGroup;
 }
+
+/** Returns the fields of `next` whose values differ from those of `previous`. */
+export function getChangedFields<T extends object>(
+  previous: T,
+  next: T,
+): Partial<T> {
+  return Object.fromEntries(
+    Object.entries(next).filter(
+      ([name, value]) => value !== previous[name as keyof T],
+    ),
+  ) as Partial<T>;
+}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useFormik, type FormikErrors } from 'formik';
 import type Joi from 'joi';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { showNotice } from '../components/common/Notice';
 import { convertForm, validateForm } from '../forms/validateForm';
 import { commonMessages } from '../i18n/commonMessages';
@@ -88,7 +88,7 @@ export function useEditorForm<Values extends object, Draft>({
     }
   }, [savedDraft]);
 
-  async function submitForm(): Promise<void> {
+  async function validateAndSave(): Promise<void> {
     setHasSaveError(false);
     if (Object.keys(await formik.validateForm()).length > 0) {
       setRejectedSubmitCount(count => count + 1);
@@ -99,6 +99,16 @@ export function useEditorForm<Values extends object, Draft>({
     } catch (error) {
       logger.logError(error);
       setHasSaveError(true);
+    }
+  }
+
+  // `isSubmitting` disables the button only after the next render.
+  const isSubmittingRef = useRef(false);
+  async function submitForm(): Promise<void> {
+    if (!isSubmittingRef.current) {
+      isSubmittingRef.current = true;
+      await validateAndSave();
+      isSubmittingRef.current = false;
     }
   }
 

@@ -10,9 +10,14 @@ export interface SearchState {
   toggleSearch: () => void;
 }
 
-export function useSearch(): SearchState {
+/** Resets while `hasRecords` is false, because the empty state has no search field. */
+export function useSearch(hasRecords: boolean = true): SearchState {
   const [isOpen, setIsOpen] = useState(false);
   const [query, setQuery] = useState('');
+  if (!hasRecords && (isOpen || query !== '')) {
+    setIsOpen(false);
+    setQuery('');
+  }
   const deferredQuery = useDeferredValue(query.trim());
 
   const clearQuery = (): void => setQuery('');

@@ -45,12 +45,14 @@ export const AppointmentFields = ({
       {isArtist ? (
         <ClientField {...bindField('clientId')} />
       ) : (
-        <TextField
-          label={messages.counterpartName}
-          placeholder={messages.counterpartNamePlaceholder}
-          autoCapitalize="words"
-          {...bindField('counterpartName')}
-        />
+        values.clientId === undefined && (
+          <TextField
+            label={messages.counterpartName}
+            placeholder={messages.counterpartNamePlaceholder}
+            autoCapitalize="words"
+            {...bindField('counterpartName')}
+          />
+        )
       )}
       <StartField isInitiallyOpen={isRescheduling} {...bindField('startAt')}>
         {isOpenSession && (

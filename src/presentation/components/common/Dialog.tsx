@@ -10,6 +10,7 @@ import { colors, motion, radii, spacing } from '../../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon } from './Icon';
+import { useCloseOnRouteChange } from '../../hooks/useCloseOnRouteChange';
 
 const INPUT_DELAY_MS = 300;
 
@@ -27,6 +28,7 @@ export const Dialog = ({
   onClose,
 }: DialogProps): ReactNode => {
   useModalOverlay(onClose);
+  useCloseOnRouteChange(onClose);
 
   // The second tap of a double tap must not answer a dialog that is still fading in.
   const [hasAppeared, setHasAppeared] = useState(false);

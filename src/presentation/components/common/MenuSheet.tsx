@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { CardRow, type CardRowProps } from './CardRow';
 import { RowGroup } from './RowGroup';
 import { Sheet } from './Sheet';
+import { useCloseOnRouteChange } from '../../hooks/useCloseOnRouteChange';
 
 interface MenuItem extends CardRowProps {
   onPress: () => void;
@@ -19,6 +20,8 @@ export const MenuSheet = ({
   items,
   onClose,
 }: MenuProps & { onClose: () => void }): ReactNode => {
+  useCloseOnRouteChange(onClose);
+
   const handlePress = (item: MenuItem): void => {
     onClose();
     item.onPress();

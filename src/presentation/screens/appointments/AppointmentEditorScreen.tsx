@@ -3,7 +3,7 @@ import { isOpen } from '../../../domain/appointments/appointmentQueries';
 import { createAppointmentDraft } from '../../../domain/appointments/newAppointmentDraft';
 import type { AppointmentDraft } from '../../../domain/appointments/saveAppointment';
 import { createId } from '../../../domain/common/createId';
-import { findById } from '../../../domain/common/records';
+import { findById, getChangedFields } from '../../../domain/common/records';
 import { AppointmentFields } from '../../components/appointments/AppointmentFields';
 import { EditorScreen } from '../../components/common/EditorScreen';
 import {
@@ -17,6 +17,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { createAppointmentActions } from '../../store/appointmentActions';
 import { selectIsArtist } from '../../store/appState';
 import { useActions, useAppState, useServices } from '../../store/storeContext';
+import { MissingRecordScreen } from '../../components/common/MissingRecordScreen';
 
 export const AppointmentEditorScreen = ({
   navigation,
@@ -39,6 +40,15 @@ export const AppointmentEditorScreen = ({
     () => createAppointmentSchema(clock, saved?.startAt),
     [clock, saved],
   );
+
+  const current = findById(data.appointments, appointmentId);
+
+  // A screen above the editor can change the appointment, so only edited fields are written.
+  const handleSave = (draft: AppointmentDraft): Promise<void> =>
+    saveAppointment(appointmentId, {
+      ...(current ?? initialDraft),
+      ...getChangedFields(initialDraft, draft),
+    });
 
   const handleSaved = ({ clientId, startAt }: AppointmentDraft): void => {
     const hasClient = isArtist && clientId !== undefined;
@@ -68,8 +78,7 @@ export const AppointmentEditorScreen = ({
       getPaymentValues(initialDraft, data.settings, locale),
     ),
     schema,
-    onSave: ({ payment, ...draft }) =>
-      saveAppointment(appointmentId, { ...draft, ...payment }),
+    onSave: ({ payment, ...draft }) => handleSave({ ...draft, ...payment }),
     onSaved: handleSaved,
   });
 
@@ -77,6 +86,9 @@ export const AppointmentEditorScreen = ({
     appointmentMessages.editor;
   const { isRescheduling = false } = route.params;
   const savedTitle = isRescheduling ? rescheduleTitle : editTitle;
+  if (saved && !current) {
+    return <MissingRecordScreen title={savedTitle} />;
+  }
   return (
     <EditorScreen title={saved ? savedTitle : createTitle} form={form}>
       <AppointmentFields

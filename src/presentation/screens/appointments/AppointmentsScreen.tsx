@@ -17,7 +17,7 @@ export const AppointmentsScreen = (): ReactNode => {
     state => state.data.appointments.length > 0,
   );
   const pickAppointmentFile = usePickAppointmentFile();
-  const search = useSearch();
+  const search = useSearch(hasAppointments);
 
   const headerActions = (
     <>

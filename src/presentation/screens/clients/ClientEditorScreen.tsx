@@ -11,6 +11,7 @@ import { clientMessages } from '../../i18n/clientMessages';
 import type { ScreenProps } from '../../navigation/routes';
 import { createClientActions } from '../../store/clientActions';
 import { useActions, useAppState } from '../../store/storeContext';
+import { MissingRecordScreen } from '../../components/common/MissingRecordScreen';
 
 export const ClientEditorScreen = ({
   navigation,
@@ -47,6 +48,9 @@ export const ClientEditorScreen = ({
     clientId,
   );
 
+  if (route.params.clientId !== undefined && !savedClient) {
+    return <MissingRecordScreen title={messages.editTitle} />;
+  }
   return (
     <EditorScreen
       title={savedClient ? messages.editTitle : messages.createTitle}

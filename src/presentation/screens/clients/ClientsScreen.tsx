@@ -19,7 +19,7 @@ function renderClient(client: Client): ReactNode {
 export const ClientsScreen = (): ReactNode => {
   const navigation = useNavigation();
   const hasClients = useAppState(state => state.data.clients.length > 0);
-  const search = useSearch();
+  const search = useSearch(hasClients);
 
   const handleAdd = (): void => {
     navigation.navigate('ClientEditor', { initialName: search.query.trim() });

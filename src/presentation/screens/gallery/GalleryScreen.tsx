@@ -14,7 +14,7 @@ import { useAppState } from '../../store/storeContext';
 export const GalleryScreen = (): ReactNode => {
   const navigation = useNavigation();
   const hasPieces = useAppState(state => state.data.pieces.length > 0);
-  const search = useSearch();
+  const search = useSearch(hasPieces);
   const title = commonMessages.tabs.Gallery;
 
   const handleAdd = (): void => navigation.navigate('PieceEditor', {});

@@ -9,6 +9,7 @@ import { galleryMessages } from '../../i18n/galleryMessages';
 import type { ScreenProps } from '../../navigation/routes';
 import { createGalleryActions } from '../../store/galleryActions';
 import { useActions, useAppState } from '../../store/storeContext';
+import { MissingRecordScreen } from '../../components/common/MissingRecordScreen';
 
 export const PieceEditorScreen = ({
   navigation,
@@ -29,6 +30,9 @@ export const PieceEditorScreen = ({
   });
 
   const { createTitle, editTitle } = galleryMessages.editor;
+  if (!isNew && !piece) {
+    return <MissingRecordScreen title={editTitle} />;
+  }
   return (
     <EditorScreen title={isNew ? createTitle : editTitle} form={form}>
       <PieceFields form={form} isNew={isNew} />

@@ -17,6 +17,7 @@ import { ideaMessages } from '../../i18n/ideaMessages';
 import type { ScreenProps } from '../../navigation/routes';
 import { createIdeaActions } from '../../store/ideaActions';
 import { useActions, useAppState } from '../../store/storeContext';
+import { MissingRecordScreen } from '../../components/common/MissingRecordScreen';
 
 const messages = ideaMessages.editor;
 
@@ -41,6 +42,9 @@ export const IdeaEditorScreen = ({
   });
   const { values, bindField } = form;
 
+  if (!isNew && !savedIdea) {
+    return <MissingRecordScreen title={messages.editTitle} />;
+  }
   return (
     <EditorScreen
       title={isNew ? messages.createTitle : messages.editTitle}
