@@ -1,3 +1,4 @@
+import { NOW } from '../../../test/factories';
 import { checkAllSteps, createOwnPlanData } from '../../../test/planData';
 import { TEMPLATES } from '../../data/content/templates';
 import { editPlan, resumePlan } from './planRecords';
@@ -5,13 +6,18 @@ import { editPlan, resumePlan } from './planRecords';
 const archivedData = createOwnPlanData({ state: 'archived' });
 
 test('a resumed plan with unchecked steps is active', () => {
-  expect(resumePlan(archivedData, TEMPLATES, 'plan').plans[0].state).toBe(
+  expect(resumePlan(archivedData, TEMPLATES, 'plan', NOW).plans[0].state).toBe(
     'active',
   );
 });
 
 test('a resumed plan without unchecked steps is finished', () => {
-  const { plans } = resumePlan(checkAllSteps(archivedData), TEMPLATES, 'plan');
+  const { plans } = resumePlan(
+    checkAllSteps(archivedData),
+    TEMPLATES,
+    'plan',
+    NOW,
+  );
 
   expect(plans[0].state).toBe('finished');
 });

@@ -1,8 +1,11 @@
-import { getById, updateRecords, upsertRecord } from '../common/records';
+import { getLocalDate } from '../common/dates';
+import { getById, upsertRecord } from '../common/records';
 import type { AftercarePlan } from '../entities/aftercare';
 import type { AftercareTemplate } from '../entities/aftercareContent';
 import type { AppData } from '../entities/appData';
+import type { Instant } from '../entities/time';
 import { getPlanDays, isDayDone } from './planDays';
+import { archiveUnfinishedPlans } from './unfinishedPlans';
 
 /** The fields that stay editable after a plan has started. */
 export type PlanOptions = Pick<
@@ -50,25 +53,20 @@ export function archivePlan(data: AppData, id: string): AppData {
   return updatePlan(data, id, { state: 'archived' });
 }
 
-/** A piece has at most one active plan, so this precedes starting or resuming one. */
-export function archiveActivePlans(
-  plans: readonly AftercarePlan[],
-  pieceId: string,
-): readonly AftercarePlan[] {
-  return updateRecords(
-    plans,
-    plan => plan.pieceId === pieceId && plan.state === 'active',
-    { state: 'archived' },
-  );
-}
-
+/** Archives the piece's other unfinished plan. */
 export function resumePlan(
   data: AppData,
   templates: readonly AftercareTemplate[],
   id: string,
+  now: Instant,
 ): AppData {
-  const { pieceId } = getById(data.plans, id);
-  const plans = archiveActivePlans(data.plans, pieceId);
+  const piece = getById(data.pieces, getById(data.plans, id).pieceId);
+  const plans = archiveUnfinishedPlans(
+    data.plans,
+    templates,
+    piece,
+    getLocalDate(now),
+  );
   return updatePlanState(
     updatePlan({ ...data, plans }, id, { state: 'active' }),
     templates,

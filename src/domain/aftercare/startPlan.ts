@@ -6,10 +6,9 @@ import type { AftercarePlan } from '../entities/aftercare';
 import type { AftercareTemplate } from '../entities/aftercareContent';
 import type { AppData } from '../entities/appData';
 import type { TattooPiece } from '../entities/gallery';
-import type { CalendarDate, Instant } from '../entities/time';
-import { getPlanPhase } from './planOverview';
-import { findAppointmentPlan, getPiecePlans } from './planQueries';
-import { archiveActivePlans } from './planRecords';
+import type { Instant } from '../entities/time';
+import { findAppointmentPlan } from './planQueries';
+import { archiveUnfinishedPlans } from './unfinishedPlans';
 
 export interface PlanDraft
   extends Omit<AftercarePlan, 'id' | 'pieceId' | 'state'> {
@@ -31,20 +30,6 @@ function createPiece(data: AppData, draft: PlanDraft): TattooPiece {
       : draft.startDate,
     appointmentId: appointment?.id,
   };
-}
-
-/** Returns the plans of `piece` that a new plan replaces. */
-export function getUnfinishedPlans(
-  plans: readonly AftercarePlan[],
-  templates: readonly AftercareTemplate[],
-  piece: TattooPiece,
-  today: CalendarDate,
-): AftercarePlan[] {
-  return getPiecePlans(plans, piece.id).filter(plan => {
-    const template = getById(templates, plan.templateId);
-    const phase = getPlanPhase({ plan, piece, template }, today);
-    return phase !== 'finished' && phase !== 'archived';
-  });
 }
 
 /**
@@ -75,13 +60,12 @@ export function startPlan(
     clientId: piece.clientId ?? draft.clientId,
     healedAt: undefined,
   });
-  const replacedPlans = getUnfinishedPlans(
+  const earlierPlans = archiveUnfinishedPlans(
     data.plans,
     templates,
     piece,
     getLocalDate(now),
   );
-  const earlierPlans = archiveActivePlans(data.plans, piece.id);
   const plans = upsertRecord(earlierPlans, {
     id,
     pieceId: piece.id,

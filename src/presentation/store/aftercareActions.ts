@@ -37,7 +37,8 @@ export function createAftercareActions({
     editPlan: (id, options) =>
       commitUpdate(data => editPlan(data, TEMPLATES, id, options)),
     archivePlan: id => commitUpdate(data => archivePlan(data, id)),
-    resumePlan: id => commitUpdate(data => resumePlan(data, TEMPLATES, id)),
+    resumePlan: id =>
+      commitUpdate((data, now) => resumePlan(data, TEMPLATES, id, now)),
     deletePlan: id =>
       commitUpdate(data => deletePlans(data, plan => plan.id === id)),
     setStepsDone: (planId, steps, isDone) =>

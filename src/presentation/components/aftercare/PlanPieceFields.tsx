@@ -1,10 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { TEMPLATES } from '../../../data/content/templates';
 import type { PlanPrefill } from '../../../domain/aftercare/newPlanDraft';
-import {
-  getUnfinishedPlans,
-  type PlanDraft,
-} from '../../../domain/aftercare/startPlan';
+import { type PlanDraft } from '../../../domain/aftercare/startPlan';
+import { getUnfinishedPlans } from '../../../domain/aftercare/unfinishedPlans';
 import { findById } from '../../../domain/common/records';
 import type { EditorForm } from '../../hooks/useEditorForm';
 import { planMessages } from '../../i18n/planMessages';
