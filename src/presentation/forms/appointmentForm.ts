@@ -51,10 +51,10 @@ export function getAppointmentValues(
   };
 }
 
-/** The start must be in the future unless it equals `savedStartAt`. */
+/** Accepts the start of `saved` even if it is past, and its private notes even if an import made them too long. */
 export function createAppointmentSchema(
   clock: Clock,
-  savedStartAt?: Instant,
+  saved?: AppointmentDraft,
 ): Joi.ObjectSchema<ValidatedAppointment> {
   return Joi.object({
     title: NAME_SCHEMA.required().messages({
@@ -63,7 +63,7 @@ export function createAppointmentSchema(
     counterpartName: NAME_SCHEMA,
     clientId: Joi.string(),
     startAt: Joi.string().custom((startAt: Instant, helpers) =>
-      startAt === savedStartAt || startAt > clock.getNow()
+      startAt === saved?.startAt || startAt > clock.getNow()
         ? startAt
         : helpers.message({ custom: messages.startInPast }),
     ),
@@ -74,6 +74,8 @@ export function createAppointmentSchema(
     pieceId: Joi.string(),
     payment: PAYMENT_SCHEMA,
     notes: LONG_TEXT_SCHEMA,
-    privateNotes: LONG_TEXT_SCHEMA,
+    privateNotes: saved?.privateNotes
+      ? LONG_TEXT_SCHEMA.allow(saved.privateNotes)
+      : LONG_TEXT_SCHEMA,
   });
 }

@@ -60,7 +60,10 @@ export function formatPlanMessage({
         addDays(startDate, dressingDayCount),
         'long',
       )}.`,
-    formatBulletList('A suggested daily routine:', steps),
+    formatBulletList(
+      'A suggested daily routine. Where I told you otherwise, follow that:',
+      steps,
+    ),
     formatBulletList('Until it has healed, avoid:', [...avoidItems]),
     WARNING_SIGNS,
     settings.displayName,

@@ -17,7 +17,7 @@ export const reminderMessages = {
   formatMoved: (fireTime: string): string =>
     `${fireTime} (moved out of quiet hours)`,
   formatSkipped: (offsets: string): string =>
-    `Skipped, already past: ${offsets} before`,
+    `Skipped, too late now: ${offsets} before`,
   notificationsOff: 'They won’t arrive until you allow notifications.',
   off: {
     title: 'Reminders are off',

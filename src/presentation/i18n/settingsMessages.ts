@@ -38,10 +38,10 @@ export const settingsMessages = {
   aboutSection: 'About',
   privacy: {
     title: 'Privacy',
-    subtitle: 'What is stored, and what leaves this phone',
+    subtitle: 'What is stored and shared',
   },
   sources: {
     title: 'About sources',
-    subtitle: 'Where the aftercare guidance comes from',
+    subtitle: 'Where the guidance comes from',
   },
 };

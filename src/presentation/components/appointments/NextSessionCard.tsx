@@ -10,7 +10,7 @@ import {
   formatRelativeDay,
   formatTimeSlot,
 } from '../../i18n/dateFormats';
-import { joinDetails } from '../../i18n/textFormats';
+import { joinDetails, preventWrapping } from '../../i18n/textFormats';
 import { useAppState } from '../../store/storeContext';
 import { spacing } from '../../theme';
 import { PreparationRow } from '../aftercare/PreparationRow';
@@ -39,7 +39,7 @@ export const NextSessionCard = (): ReactNode => {
     ? appointmentMessages.inProgress
     : joinDetails(
         appointmentMessages.nextSession,
-        formatRelativeDay(getLocalDate(startAt), today),
+        preventWrapping(formatRelativeDay(getLocalDate(startAt), today)),
       );
   const schedule = `${formatDate(startAt, 'short', today)}, ${formatTimeSlot(
     appointment,

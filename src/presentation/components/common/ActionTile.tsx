@@ -34,7 +34,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     gap: 6,
-    paddingHorizontal: 2,
+    paddingHorizontal: 3,
     paddingVertical: 12,
   },
 });

@@ -36,7 +36,7 @@ const Notice = ({ title, tone }: NoticeProps): ReactNode => {
   );
 };
 
-/** Shows `text` briefly above the header, whose buttons stay usable. */
+/** Shows `text` briefly over the header. Taps pass through it. */
 export function showNotice(text: string, tone: NoticeTone = 'success'): void {
   AccessibilityInfo.announceForAccessibility(text);
   Notifier.showNotification({
@@ -50,12 +50,10 @@ export function showNotice(text: string, tone: NoticeTone = 'success'): void {
 
 const styles = StyleSheet.create({
   container: {
-    alignItems: 'center',
-    paddingHorizontal: spacing.gutter,
+    paddingHorizontal: spacing.controlGap,
     paddingBottom: spacing.gutter,
   },
   notice: {
-    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,

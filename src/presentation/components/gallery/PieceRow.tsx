@@ -19,6 +19,7 @@ export const PieceRow = ({ piece, ...rowProps }: PieceRowProps): ReactNode => {
   );
   return (
     <CardRow
+      titleLineCount={2}
       {...rowProps}
       leading={<PieceCover pieceId={piece.id} size={COVER_SIZE} />}
       title={piece.title}

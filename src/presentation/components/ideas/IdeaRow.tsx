@@ -21,6 +21,7 @@ export const IdeaRow = ({ idea, ...rowProps }: IdeaRowProps): ReactNode => {
   ];
   return (
     <CardRow
+      titleLineCount={2}
       {...rowProps}
       leading={<IdeaCover ideaId={idea.id} size={COVER_SIZE} />}
       title={idea.title}

@@ -14,7 +14,9 @@ export const ImageBadge = ({
   side = 'left',
 }: ImageBadgeProps): ReactNode => (
   <View style={[styles.badge, styles[side]]}>
-    <AppText variant="chip">{label}</AppText>
+    <AppText maxFontSizeMultiplier={1.4} variant="chip">
+      {label}
+    </AppText>
   </View>
 );
 

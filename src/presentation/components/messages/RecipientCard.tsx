@@ -14,6 +14,7 @@ export const RecipientCard = ({ clientId }: RecipientCardProps): ReactNode => {
     client && (
       <Card hasPadding={false}>
         <CardRow
+          titleLineCount={2}
           leading={<ClientAvatar name={client.name} />}
           title={client.name}
           subtitle={client.contactNote}

@@ -30,6 +30,7 @@ export const DepositCard = memo(
     return (
       <Card hasPadding={false} style={styles.card}>
         <CardRow
+          titleLineCount={2}
           title={cardTitle}
           subtitle={joinDetails(
             formatDate(startAt, 'short', today),

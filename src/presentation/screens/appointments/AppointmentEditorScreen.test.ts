@@ -104,6 +104,16 @@ test('saves notes on a past session', async () => {
   ]);
 });
 
+test('saves a session whose private notes an import made too long', async () => {
+  const services = await openSavedSession({ privateNotes: 'x'.repeat(3000) });
+
+  await typeText('Location', 'Back room');
+
+  await expect(saveAndReadAppointments(services)).resolves.toMatchObject([
+    { location: 'Back room' },
+  ]);
+});
+
 test('clears a field that the user emptied', async () => {
   const services = await openSavedSession({ location: 'Back room' });
 
@@ -162,7 +172,7 @@ test('shows a skipped offset before saving', async () => {
   await pressControl('checkbox', '1 week');
 
   expect(
-    screen.getByText(/Skipped, already past: 1 week before/),
+    screen.getByText(/Skipped, too late now: 1 week before/),
   ).toBeVisible();
 });
 

@@ -37,7 +37,7 @@ export const AppointmentEditorScreen = ({
     () => saved ?? createAppointmentDraft(data, route.params, clock.getNow()),
   );
   const schema = useMemo(
-    () => createAppointmentSchema(clock, saved?.startAt),
+    () => createAppointmentSchema(clock, saved),
     [clock, saved],
   );
 
