@@ -69,9 +69,12 @@ export function createGroupLookup<T>(
 ): (records: readonly T[], key: string) => readonly T[] {
   const emptyGroup: readonly T[] = [];
   const getGroups = memoizeByReference((records: readonly T[]) => {
-    const groups = new Map<string | undefined, T[]>();
+    const groups = new Map<string, T[]>();
     records.forEach(record => {
       const key = getKey(record);
+      if (key === undefined) {
+        return;
+      }
       const group = groups.get(key);
       if (group) {
         group.push(record);

@@ -1,4 +1,4 @@
-const NON_ASCII_PATTERN = /[\u0080-\uffff]+/g;
+const NON_ASCII_PATTERN = /[\u0080-\uffff]/g;
 const COMBINING_MARK_PATTERN = /[\u0300-\u036f]/g;
 
 /** Characters that Unicode decomposition does not reduce to ASCII. */
@@ -13,14 +13,16 @@ const ASCII_REPLACEMENTS: Record<string, string> = {
   '’': "'",
 };
 
-function removeAccents(text: string): string {
-  const baseCharacters = text
-    .normalize('NFD')
-    .replace(COMBINING_MARK_PATTERN, '');
-  return Array.from(
-    baseCharacters,
-    character => ASCII_REPLACEMENTS[character] ?? character,
-  ).join('');
+/** Avoids repeated calls of `normalize`, which are slow. */
+const baseTextByCharacter = new Map<string, string>();
+
+function removeAccents(character: string): string {
+  let baseText = baseTextByCharacter.get(character);
+  if (baseText === undefined) {
+    baseText = character.normalize('NFD').replace(COMBINING_MARK_PATTERN, '');
+    baseTextByCharacter.set(character, baseText);
+  }
+  return ASCII_REPLACEMENTS[baseText] ?? baseText;
 }
 
 /** Joins `fields` in lower case without accents. Cache the result per record with `memoizeByReference`. */

@@ -3,10 +3,11 @@ import { memoizeByReference } from '../common/memoizeByReference';
 import { findById } from '../common/records';
 import { createSearchText, searchRecords } from '../common/search';
 import type { AppData } from '../entities/appData';
+import type { Appointment } from '../entities/appointment';
 import type { Client } from '../entities/client';
 import type { TattooPiece } from '../entities/gallery';
+import type { Instant } from '../entities/time';
 import { getCoverPhoto } from './photoQueries';
-import { getDoneAppointments } from './sessionDates';
 
 export const PIECE_FILTERS = ['all', 'healing', 'healed'] as const;
 export type PieceFilter = (typeof PIECE_FILTERS)[number];
@@ -29,27 +30,43 @@ export function filterPieces(
     : pieces.filter(piece => isHealed(piece) === (filter === 'healed'));
 }
 
-/** Compares a calendar date with an instant as text, which is exact to within a day and needs no parsing. */
-function getSortKey(
-  { id, sessionDate = '' }: TattooPiece,
-  { appointments, photos }: PieceHistory,
-): string {
-  const latestSessionTime = getDoneAppointments(appointments, id).reduce(
-    (latest, { startAt }) => (startAt > latest ? startAt : latest),
-    sessionDate,
-  );
-  return (
-    latestSessionTime || getCoverPhoto(photos, id)?.takenAt || UNDATED_SORT_KEY
-  );
+function getLatestStartByPieceId(
+  appointments: readonly Appointment[],
+): Map<string, Instant> {
+  const latestStarts = new Map<string, Instant>();
+  appointments.forEach(({ pieceId, status, startAt }) => {
+    if (
+      pieceId !== undefined &&
+      status === 'done' &&
+      startAt > (latestStarts.get(pieceId) ?? '')
+    ) {
+      latestStarts.set(pieceId, startAt);
+    }
+  });
+  return latestStarts;
 }
 
 /** Latest session first. Without a session, the latest photo counts; a piece with neither comes first. */
 export function sortByLatestSession(
   pieces: readonly TattooPiece[],
-  history: PieceHistory,
+  { appointments, photos }: PieceHistory,
 ): TattooPiece[] {
+  const latestStarts = getLatestStartByPieceId(appointments);
+
+  // Compares a calendar date with an instant as text, which is exact to within a day and needs no parsing.
+  function getSortKey({ id, sessionDate = '' }: TattooPiece): string {
+    const latestStart = latestStarts.get(id) ?? '';
+    const latestSessionTime =
+      latestStart > sessionDate ? latestStart : sessionDate;
+    return (
+      latestSessionTime ||
+      getCoverPhoto(photos, id)?.takenAt ||
+      UNDATED_SORT_KEY
+    );
+  }
+
   return pieces
-    .map(piece => ({ piece, sortKey: getSortKey(piece, history) }))
+    .map(piece => ({ piece, sortKey: getSortKey(piece) }))
     .sort((first, second) => compareTimes(first.sortKey, second.sortKey))
     .map(({ piece }) => piece)
     .reverse();
