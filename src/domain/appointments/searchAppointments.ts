@@ -23,3 +23,11 @@ export function searchAppointments(
 ): readonly Appointment[] {
   return searchRecords(appointments, query, getSearchTextCache(clients));
 }
+
+/** Fills the cache of search texts, which the first query would otherwise have to do. */
+export function prepareSearchTexts(
+  appointments: readonly Appointment[],
+  clients: readonly Client[],
+): void {
+  appointments.forEach(getSearchTextCache(clients));
+}

@@ -1,6 +1,9 @@
-import { useMemo, type ReactNode } from 'react';
+import { useEffect, useMemo, type ReactNode } from 'react';
 import { getAgenda } from '../../../domain/appointments/agenda';
-import { searchAppointments } from '../../../domain/appointments/searchAppointments';
+import {
+  prepareSearchTexts,
+  searchAppointments,
+} from '../../../domain/appointments/searchAppointments';
 import type { SearchState } from '../../hooks/useSearch';
 import { appointmentMessages } from '../../i18n/appointmentMessages';
 import { useAppState } from '../../store/storeContext';
@@ -26,6 +29,15 @@ export const AppointmentSearch = ({
     () => searchAppointments(agenda, clients, search.deferredQuery),
     [agenda, clients, search.deferredQuery],
   );
+
+  // Runs after the first paint, while the keyboard opens.
+  useEffect(() => {
+    const timer = setTimeout(
+      () => prepareSearchTexts(appointments, clients),
+      0,
+    );
+    return () => clearTimeout(timer);
+  }, [appointments, clients]);
 
   return (
     <>
