@@ -1,4 +1,4 @@
-import { createMemoryFileStore } from '../../../dev/services/memoryFileStore';
+import { createFakeFileStore } from '../../../test/fakes/fakeFileStore';
 import { createFileText } from '../../../test/appointmentFiles';
 import { consumeAppointmentFile } from './consumeAppointmentFile';
 
@@ -7,7 +7,7 @@ const logger = { logError: jest.fn() };
 const PATH = '/app/cache/copy';
 
 function createFileStoreWith(content) {
-  const fileStore = createMemoryFileStore();
+  const fileStore = createFakeFileStore();
   fileStore.files.set(PATH, Buffer.from(content));
   return fileStore;
 }

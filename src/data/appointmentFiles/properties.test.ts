@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import ICAL from 'ical.js';
-import { createMemoryFileStore } from '../../../dev/services/memoryFileStore';
+import { createFakeFileStore } from '../../../test/fakes/fakeFileStore';
 import {
   createFileText,
   readFixtureText,
@@ -82,7 +82,7 @@ test.each([
   (_description, contentArbitrary) =>
     fc.assert(
       fc.asyncProperty(contentArbitrary, async content => {
-        const fileStore = createMemoryFileStore();
+        const fileStore = createFakeFileStore();
         fileStore.files.set('/copy', Buffer.from(content));
 
         const { file, rejection } = await consumeAppointmentFile(

@@ -18,8 +18,7 @@ jest.mock('@react-native-documents/picker', () => ({
   saveDocuments: jest.fn(),
 }));
 jest.mock('../fileStore', () => ({
-  fileStore:
-    require('../../../dev/services/memoryFileStore').createMemoryFileStore(),
+  fileStore: require('../../../test/fakes/fakeFileStore').createFakeFileStore(),
 }));
 
 const SOURCE_URI = 'content://downloads/7';

@@ -4,8 +4,7 @@ import { createIncomingFiles } from './incomingFiles';
 
 jest.mock('react-native-fs', () => ({ DocumentDirectoryPath: '/Documents' }));
 jest.mock('../fileStore', () => ({
-  fileStore:
-    require('../../../dev/services/memoryFileStore').createMemoryFileStore(),
+  fileStore: require('../../../test/fakes/fakeFileStore').createFakeFileStore(),
 }));
 
 async function collectFiles(incomingFiles) {

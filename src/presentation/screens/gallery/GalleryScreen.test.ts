@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Image } from 'react-native';
-import { createMemoryFileStore } from '../../../../dev/services/memoryFileStore';
+import { createFakeFileStore } from '../../../../test/fakes/fakeFileStore';
 import { NOW, createClient, createPiece } from '../../../../test/factories';
 import {
   chooseLibraryImages,
@@ -135,7 +135,7 @@ test('an added image resolves after the path of the document directory changes',
   const services = await openPiece();
   await pressButton('Add photo');
   await chooseLibraryImages(services, ['mandala']);
-  const fileStore = createMemoryFileStore('/updated');
+  const fileStore = createFakeFileStore('/updated');
   services.fileStore.files.forEach((bytes, path) =>
     fileStore.files.set(path.replace('/app', '/updated'), bytes),
   );

@@ -1,6 +1,6 @@
-import { createArtistSeed } from '../../../dev/seeds/artistSeed';
-import { createClientSeed } from '../../../dev/seeds/clientSeed';
-import { lengthenTexts } from '../../../dev/seeds/longestTexts';
+import { createArtistSeed } from '../../dev/seeds/artistSeed';
+import { createClientSeed } from '../../dev/seeds/clientSeed';
+import { lengthenTexts } from '../../dev/seeds/longestTexts';
 import {
   createArchive,
   createArchiveFiles,
@@ -9,11 +9,14 @@ import {
   readStoredRecords,
   restoreBytes,
   zipFiles,
-} from '../../../test/archives';
-import { createAppointment } from '../../../test/factories';
-import { V1_DATA } from '../../../test/fixtures/v1/expectedData';
-import { launchStore, readStoredData } from '../../../test/launchStore';
-import { getImagePath, getReferencedFileNames } from '../files/imageFiles';
+} from '../archives';
+import { createAppointment } from '../factories';
+import { V1_DATA } from '../fixtures/v1/expectedData';
+import { launchStore, readStoredData } from '../launchStore';
+import {
+  getImagePath,
+  getReferencedFileNames,
+} from '../../src/data/files/imageFiles';
 
 async function restoreOver(data, bytes) {
   const store = await launchStore({ data });

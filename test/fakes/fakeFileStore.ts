@@ -1,0 +1,1 @@
+export { createMemoryFileStore as createFakeFileStore } from '../../dev/services/memoryFileStore';
