@@ -7,7 +7,10 @@ import type { AftercareTemplate } from '../entities/aftercareContent';
 import type { AppData } from '../entities/appData';
 import type { Appointment } from '../entities/appointment';
 import type { CalendarDate } from '../entities/time';
-import { getDoneAppointments, getSessionDates } from '../gallery/sessionDates';
+import {
+  findLatestDoneAppointment,
+  getSessionDates,
+} from '../gallery/sessionDates';
 import { getLastDate } from './planDays';
 import { findAppointmentPlan } from './planQueries';
 import type { PlanDraft } from './startPlan';
@@ -22,9 +25,7 @@ function findUnplannedAppointment(
   data: AppData,
   pieceId: string,
 ): Appointment | undefined {
-  const appointment = sortByStart(
-    getDoneAppointments(data.appointments, pieceId),
-  ).at(-1);
+  const appointment = findLatestDoneAppointment(data.appointments, pieceId);
   return appointment && !findAppointmentPlan(data.plans, appointment.id)
     ? appointment
     : undefined;

@@ -1,3 +1,4 @@
+import { sortByStart } from '../appointments/appointmentQueries';
 import { compareTimes, getDayIndex, getLocalDate } from '../common/dates';
 import { createGroupLookup } from '../common/records';
 import type { Appointment } from '../entities/appointment';
@@ -9,13 +10,20 @@ const getPieceAppointments = createGroupLookup<Appointment>(
   appointment => appointment.pieceId,
 );
 
-export function getDoneAppointments(
+function getDoneAppointments(
   appointments: readonly Appointment[],
   pieceId: string,
 ): Appointment[] {
   return getPieceAppointments(appointments, pieceId).filter(
     appointment => appointment.status === 'done',
   );
+}
+
+export function findLatestDoneAppointment(
+  appointments: readonly Appointment[],
+  pieceId: string,
+): Appointment | undefined {
+  return sortByStart(getDoneAppointments(appointments, pieceId)).at(-1);
 }
 
 /** Returns `piece.sessionDate` and the dates of its done appointments, earliest first, without repeats. */

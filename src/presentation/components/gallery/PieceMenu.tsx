@@ -5,10 +5,9 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import User from 'lucide-react-native/icons/user';
 import type { ReactNode } from 'react';
 import { getPiecePlans } from '../../../domain/aftercare/planQueries';
-import { sortByStart } from '../../../domain/appointments/appointmentQueries';
 import type { TattooPiece } from '../../../domain/entities/gallery';
 import { isHealed } from '../../../domain/gallery/pieceQueries';
-import { getDoneAppointments } from '../../../domain/gallery/sessionDates';
+import { findLatestDoneAppointment } from '../../../domain/gallery/sessionDates';
 import { useDialog } from '../../hooks/useDialog';
 import { useRunAction } from '../../hooks/useRunAction';
 import { commonMessages } from '../../i18n/commonMessages';
@@ -37,8 +36,7 @@ export const PieceMenu = ({ piece, photoCount }: PieceMenuProps): ReactNode => {
   const { id: pieceId, clientId } = piece;
   const piecePlans = getPiecePlans(plans, pieceId);
   const planId = piecePlans.at(-1)?.id;
-  const doneAppointments = getDoneAppointments(appointments, pieceId);
-  const appointmentId = sortByStart(doneAppointments).at(-1)?.id;
+  const appointmentId = findLatestDoneAppointment(appointments, pieceId)?.id;
 
   const handleDelete = async (): Promise<void> => {
     const isConfirmed = await askConfirmation({
