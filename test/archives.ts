@@ -80,10 +80,6 @@ export async function readStoredRecords(services) {
   };
 }
 
-export function listImageFiles({ fileStore }) {
-  return fileStore.listFileNames(fileStore.imageDirectory);
-}
-
 export function listCachedFiles({ fileStore }) {
   return [...fileStore.files.keys()].filter(path =>
     path.startsWith(fileStore.cacheDirectory),

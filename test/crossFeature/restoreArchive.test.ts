@@ -5,13 +5,13 @@ import {
   createArchive,
   createArchiveFiles,
   exportBytes,
-  listImageFiles,
   readStoredRecords,
   restoreBytes,
   zipFiles,
 } from '../archives';
 import { createAppointment } from '../factories';
 import { V1_DATA } from '../fixtures/v1/expectedData';
+import { listImageFiles } from '../imageInteractions';
 import { launchStore, readStoredData } from '../launchStore';
 import {
   getImagePath,

@@ -7,9 +7,9 @@ import {
   readStoredRecords,
   restoreBytes,
   zipFiles,
-  listImageFiles,
 } from '../../../test/archives';
 import { V1_DATA } from '../../../test/fixtures/v1/expectedData';
+import { listImageFiles } from '../../../test/imageInteractions';
 import { launchStore, readStoredData } from '../../../test/launchStore';
 import { USER_COLLECTION_NAMES } from '../../domain/backup/userRecords';
 import { ArchiveError } from './archiveError';

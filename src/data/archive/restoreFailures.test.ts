@@ -1,6 +1,5 @@
 import {
   createArchiveFiles,
-  listImageFiles,
   pickBytes,
   readStoredRecords,
   zipFiles,
@@ -10,6 +9,7 @@ import {
   createPhoto,
   createPiece,
 } from '../../../test/factories';
+import { listImageFiles } from '../../../test/imageInteractions';
 import {
   flushPromises,
   launchStore,

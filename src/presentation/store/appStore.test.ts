@@ -3,6 +3,7 @@ import {
   createPhoto,
   createPiece,
 } from '../../../test/factories';
+import { listImageFiles } from '../../../test/imageInteractions';
 import {
   failNextWrite,
   launchStore,
@@ -19,10 +20,6 @@ const galleryData = {
   pieces: [createPiece({ id: 'p' })],
   photos: [createPhoto({ id: 'photo', pieceId: 'p' })],
 };
-
-function listImageFiles({ fileStore }) {
-  return fileStore.listFileNames(fileStore.imageDirectory);
-}
 
 function removePhotos(data) {
   return { ...data, photos: [] };
